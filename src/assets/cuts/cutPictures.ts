@@ -1,0 +1,1 @@
+export const CUT_PICTURES: Record<string, Record<string, number>> = {};
