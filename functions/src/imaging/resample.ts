@@ -1,0 +1,92 @@
+import { type Box, mapSquarePoint, type RotatedSquare } from './geometry';
+import {
+  cloneImage,
+  createImage,
+  createPlane,
+  type Plane,
+  type RgbImage,
+  type Size,
+} from './image';
+import { cv, filterImage, filterPlane, type Mat } from './openCv';
+
+export function scaleSize({ width, height }: Size, scale: number): Size {
+  return {
+    width: Math.max(2, Math.round(width * scale)),
+    height: Math.max(2, Math.round(height * scale)),
+  };
+}
+
+function resizeMat(input: Mat, output: Mat, { width, height }: Size): void {
+  const interpolation = width < input.cols ? cv.INTER_AREA : cv.INTER_LINEAR;
+  cv.resize(input, output, new cv.Size(width, height), 0, 0, interpolation);
+}
+
+export function resizePlane(plane: Plane, size: Size): Plane {
+  return filterPlane(plane, (input, output) => resizeMat(input, output, size));
+}
+
+export function resizeImage(image: RgbImage, size: Size): RgbImage {
+  return filterImage(image, (input, output) => resizeMat(input, output, size));
+}
+
+export function mirrorImage(image: RgbImage): RgbImage {
+  return filterImage(image, (input, output) => cv.flip(input, output, 1));
+}
+
+export function cropPlane(plane: Plane, box: Box): Plane {
+  const crop = createPlane(box);
+  for (let y = 0; y < box.height; y++) {
+    const start = (box.top + y) * plane.width + box.left;
+    crop.data.set(plane.data.subarray(start, start + box.width), y * box.width);
+  }
+  return crop;
+}
+
+export function cropImage(image: RgbImage, box: Box): RgbImage {
+  const crop = createImage(box);
+  for (let y = 0; y < box.height; y++) {
+    const start = ((box.top + y) * image.width + box.left) * 3;
+    crop.data.set(image.data.subarray(start, start + box.width * 3), y * box.width * 3);
+  }
+  return crop;
+}
+
+/** Returns a copy of `image` whose `box` is replaced by `patch`. */
+export function pasteImage(image: RgbImage, patch: RgbImage, box: Box): RgbImage {
+  const result = cloneImage(image);
+  for (let y = 0; y < box.height; y++) {
+    const row = patch.data.subarray(y * box.width * 3, (y + 1) * box.width * 3);
+    result.data.set(row, ((box.top + y) * image.width + box.left) * 3);
+  }
+  return result;
+}
+
+/** Resamples `square` to an upright image of `sizePx`. `border` fills the area outside `image`. */
+export function extractSquare(
+  image: RgbImage,
+  square: RotatedSquare,
+  sizePx: number,
+  border: 'black' | 'replicate' = 'black',
+): RgbImage {
+  // warpAffine has no area filter, so the warp is supersampled and then averaged.
+  const warpSizePx = sizePx * Math.min(3, Math.max(1, Math.round(square.sizePx / sizePx)));
+  const origin = mapSquarePoint(square, 0.5 / warpSizePx, 0.5 / warpSizePx);
+  const stepX = (Math.cos(square.angleRad) * square.sizePx) / warpSizePx;
+  const stepY = (Math.sin(square.angleRad) * square.sizePx) / warpSizePx;
+  return filterImage(image, (input, output, track) => {
+    const matrix = track(
+      cv.matFromArray(2, 3, cv.CV_64F, [stepX, -stepY, origin.x, stepY, stepX, origin.y]),
+    );
+    const warped = track(new cv.Mat());
+    const borderMode = border === 'black' ? cv.BORDER_CONSTANT : cv.BORDER_REPLICATE;
+    cv.warpAffine(
+      input,
+      warped,
+      matrix,
+      new cv.Size(warpSizePx, warpSizePx),
+      cv.INTER_LINEAR | cv.WARP_INVERSE_MAP,
+      borderMode,
+    );
+    resizeMat(warped, output, { width: sizePx, height: sizePx });
+  });
+}

@@ -1,0 +1,18 @@
+import type { AppliedItem } from '../../../contract/generate';
+import type { SalonCard } from '../../../contract/salonCard';
+import type { RgbImage } from '../imaging/image';
+import type { Face } from '../vision/faceMesh';
+import type { PartMasks } from '../vision/partMasks';
+
+/** A renderer's output, with what the safety check needs to compare it with its source. */
+export interface Rendering {
+  image: RgbImage;
+  /** The input photo in the framing and size of `image`. */
+  source: RgbImage;
+  /** Null for a body photo whose face is cropped out or too small to fit. */
+  sourceFace: Face | null;
+  /** The masks of `source`, in its size. */
+  sourceMasks: PartMasks;
+  salonCard?: SalonCard;
+  appliedItems?: AppliedItem[];
+}
