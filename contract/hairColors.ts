@@ -107,3 +107,7 @@ export const HAIR_COLORS: HairColor[] = [
     tone: 'Blue ash',
   },
 ];
+
+export const HAIR_COLOR_BY_ID = Object.fromEntries(
+  HAIR_COLORS.map(color => [color.id, color]),
+) as Record<HairColorId, HairColor>;

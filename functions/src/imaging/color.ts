@@ -1,5 +1,6 @@
 import { converter, differenceCiede2000, formatHex } from 'culori';
 import { createPlane, type Plane, type RgbImage } from './image';
+import { clamp } from './math';
 
 /** Red, green and blue from 0 to 1: sRGB-encoded, unless the name says linear. */
 export type Rgb = [number, number, number];
@@ -65,6 +66,33 @@ export const LINEAR_BY_BYTE = Float32Array.from(
   { length: 256 },
   (_, level) => convertRgbToLinear([level / 255, 0, 0])[0],
 );
+
+const ENCODING_TABLE_SIZE = 1024;
+const BYTE_BY_LINEAR_ROOT = Float32Array.from(
+  { length: ENCODING_TABLE_SIZE + 1 },
+  (_, index) => 255 * convertLinearToRgb([(index / ENCODING_TABLE_SIZE) ** 2, 0, 0])[0],
+);
+
+/** The inverse of LINEAR_BY_BYTE, for pixel loops. */
+export function convertLinearToByte(linear: number): number {
+  return BYTE_BY_LINEAR_ROOT[(Math.sqrt(clamp(linear)) * ENCODING_TABLE_SIZE + 0.5) | 0];
+}
+
+export function getLinearPixel({ data }: RgbImage, index: number): Rgb {
+  return computeRgb(channel => LINEAR_BY_BYTE[data[index * 3 + channel]]);
+}
+
+/** Returns the mean of the `colors` whose luminance rank, from 0 to 1, lies in the given range. */
+export function getTrimmedMeanColor(colors: Rgb[], minRank: number, maxRank: number): Rgb {
+  const sorted = colors.toSorted(
+    (first, second) => getLuminance(...first) - getLuminance(...second),
+  );
+  const kept = sorted.slice(
+    Math.floor(minRank * sorted.length),
+    Math.ceil(maxRank * sorted.length),
+  );
+  return computeRgb(channel => kept.reduce((sum, color) => sum + color[channel] / kept.length, 0));
+}
 
 export function getPixel({ data }: RgbImage, index: number): Rgb {
   return [data[index * 3] / 255, data[index * 3 + 1] / 255, data[index * 3 + 2] / 255];

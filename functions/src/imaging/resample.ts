@@ -61,6 +61,16 @@ export function pasteImage(image: RgbImage, patch: RgbImage, box: Box): RgbImage
   return result;
 }
 
+/** Returns a plane of `size` that contains `plane` in `box` and 0 elsewhere. */
+export function padPlane(plane: Plane, box: Box, size: Size): Plane {
+  const result = createPlane(size);
+  for (let y = 0; y < box.height; y++) {
+    const row = plane.data.subarray(y * box.width, (y + 1) * box.width);
+    result.data.set(row, (box.top + y) * size.width + box.left);
+  }
+  return result;
+}
+
 /** Resamples `square` to an upright image of `sizePx`. `border` fills the area outside `image`. */
 export function extractSquare(
   image: RgbImage,

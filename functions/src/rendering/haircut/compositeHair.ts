@@ -1,0 +1,118 @@
+import { median } from 'simple-statistics';
+import { blurPlane } from '../../imaging/blur';
+import type { Rgb } from '../../imaging/color';
+import { cloneImage, createPlane, type Plane, type RgbImage } from '../../imaging/image';
+import { clamp } from '../../imaging/math';
+import { sampleMaskIndices } from '../../imaging/planeArithmetic';
+import { createHairShader, type ShadeHair } from '../hairColor/hairShader';
+import type { PhotoLighting } from '../photoLighting';
+import type { Hair } from './renderHairLayer';
+
+const GAP_SIGMA_CM = 0.35;
+const GAP_DARKENING_PER_CM = 0.5;
+const SHADOW_SIGMA_CM = 1.1;
+const SHADOW_STRENGTH = { near: 0.26, far: 0.42 };
+const SHADOW_DROP_CM = 0.35;
+/** Light scatters under the skin, so its shadows lose less red than blue. */
+const SHADOW_TINT = [0.92, 1.02, 1.06];
+/** The shade of the roots that lie under the strands. */
+const SCALP_SHADE = 0.42;
+const STUBBLE_CONTRAST = 0.55;
+
+export interface CompositeInput {
+  /** The person without hair. */
+  plate: RgbImage;
+  hair: Hair;
+  /** The pixels that hair casts a shadow on. */
+  shadowReceiver: Plane;
+  /** Linear. */
+  hairColor: Rgb;
+  lighting: PhotoLighting;
+  pixelsPerCm: number;
+  /** White noise for stubble and grain. */
+  noise: Plane;
+}
+
+/** Returns the factor from the premultiplied layer to shade. An unsharp mask of depth darkens the gaps between locks. */
+function getShadeGains(hair: Hair, blurredCoverage: Plane, pixelsPerCm: number): Plane {
+  const blurredDepth = blurPlane(hair.depth, GAP_SIGMA_CM * pixelsPerCm).data;
+  const gains = createPlane(hair.coverage);
+  for (let index = 0; index < gains.data.length; index++) {
+    const coverage = hair.coverage.data[index];
+    if (coverage < 1e-3) continue;
+    const recessCm =
+      (hair.depth.data[index] / coverage - blurredDepth[index] / blurredCoverage.data[index]) /
+      pixelsPerCm;
+    gains.data[index] = clamp(1 - GAP_DARKENING_PER_CM * recessCm * coverage, 0.5, 1.2) / coverage;
+  }
+  return gains;
+}
+
+function drawShadow(
+  { width, data }: RgbImage,
+  { hair, shadowReceiver, pixelsPerCm }: CompositeInput,
+  nearCoverage: Plane,
+): void {
+  const farCoverage = blurPlane(hair.coverage, SHADOW_SIGMA_CM * pixelsPerCm).data;
+  const dropOffset = Math.round(SHADOW_DROP_CM * pixelsPerCm) * width;
+  for (let index = 0; index < farCoverage.length; index++) {
+    const occlusion =
+      SHADOW_STRENGTH.near * nearCoverage.data[index] +
+      SHADOW_STRENGTH.far * farCoverage[Math.max(index - dropOffset, index % width)];
+    const shadow = occlusion * shadowReceiver.data[index];
+    if (shadow < 2e-3) continue;
+    for (let channel = 0; channel < 3; channel++)
+      data[index * 3 + channel] *= 1 - shadow * SHADOW_TINT[channel];
+  }
+}
+
+function drawScalp(
+  { data }: RgbImage,
+  scalpDensity: Plane,
+  noise: Plane,
+  shadeHair: ShadeHair,
+): void {
+  const rootColor = [0, 1, 2].map(channel => shadeHair(channel, SCALP_SHADE, 0));
+  for (let index = 0; index < scalpDensity.data.length; index++) {
+    const density = scalpDensity.data[index];
+    if (density === 0) continue;
+    const opacity = clamp(density + STUBBLE_CONTRAST * noise.data[index] * density * (1 - density));
+    for (let channel = 0; channel < 3; channel++)
+      data[index * 3 + channel] += opacity * (rootColor[channel] - data[index * 3 + channel]);
+  }
+}
+
+function drawStrands(
+  { data }: RgbImage,
+  { hair, lighting }: CompositeInput,
+  gains: Plane,
+  noise: Plane,
+  shadeHair: ShadeHair,
+): void {
+  const shades = sampleMaskIndices(hair.coverage, 3000).map(
+    index => (hair.diffuse.data[index] + hair.specular.data[index]) * gains.data[index],
+  );
+  const exposure = 1 / median([0.5, ...shades]);
+  for (let index = 0; index < gains.data.length; index++) {
+    const gain = gains.data[index] * exposure;
+    if (gain === 0) continue;
+    const grain = noise.data[index] * lighting.grainLevels;
+    for (let channel = 0; channel < 3; channel++) {
+      const value =
+        shadeHair(channel, hair.diffuse.data[index] * gain, hair.specular.data[index] * gain) +
+        grain;
+      data[index * 3 + channel] += hair.coverage.data[index] * (value - data[index * 3 + channel]);
+    }
+  }
+}
+
+export function compositeHair(input: CompositeInput): RgbImage {
+  const { plate, hair, hairColor, lighting, pixelsPerCm, noise } = input;
+  const canvas = cloneImage(plate);
+  const shadeHair = createHairShader(hairColor, lighting.lightColor);
+  const blurredCoverage = blurPlane(hair.coverage, GAP_SIGMA_CM * pixelsPerCm);
+  drawShadow(canvas, input, blurredCoverage);
+  drawScalp(canvas, hair.scalpDensity, noise, shadeHair);
+  drawStrands(canvas, input, getShadeGains(hair, blurredCoverage, pixelsPerCm), noise, shadeHair);
+  return canvas;
+}

@@ -1,0 +1,92 @@
+import { range } from 'es-toolkit';
+import { median } from 'simple-statistics';
+import {
+  computeRgb,
+  getLinearPixel,
+  getLuminance,
+  getTrimmedMeanColor,
+  type Rgb,
+} from '../imaging/color';
+import type { Point } from '../imaging/geometry';
+import type { RgbImage } from '../imaging/image';
+import { clamp } from '../imaging/math';
+import { visitPolygonPixels } from '../imaging/paint';
+import { sampleMaskIndices } from '../imaging/planeArithmetic';
+import { EYES, getEyeOutline, LANDMARK } from '../vision/faceLandmarks';
+import { getLandmarks } from '../vision/faceMesh';
+import type { Subject } from './subject';
+
+const SAMPLE_COUNT = 1500;
+/** The linear luminance of the sclera, and of a photo's brightest parts, at normal exposure. */
+const NORMAL_SCLERA_LUMINANCE = 0.25;
+const NORMAL_HIGHLIGHT_LUMINANCE = 0.7;
+const MIN_EXPOSURE = 0.12;
+/** The range of the sclera's linear red-to-blue ratio under neutral light. */
+const NEUTRAL_SCLERA_RATIOS = [1, 1.6];
+const CAST_EXPONENT = 0.35;
+const MAX_GRAIN_LEVELS = 4;
+
+export interface PhotoLighting {
+  /** The linear color of a white surface at the face: (1, 1, 1) in neutral, normal light. */
+  lightColor: Rgb;
+  /** From -1 (lit from the left of the image) to 1 (lit from the right). */
+  sideBalance: number;
+  /** The standard deviation of the sensor noise, in 8-bit levels. */
+  grainLevels: number;
+}
+
+function getPolygonColors(image: RgbImage, polygon: Point[]): Rgb[] {
+  const colors: Rgb[] = [];
+  visitPolygonPixels(image, [polygon], 0, index => colors.push(getLinearPixel(image, index)));
+  return colors;
+}
+
+/** Reads the light from the sclera and the highlights, never from skin, which would confuse it with complexion. */
+function estimateLightColor({ image, face }: Subject): Rgb {
+  const eyeColors = EYES.flatMap(eye =>
+    getPolygonColors(image, getLandmarks(face, getEyeOutline(eye))),
+  );
+  const sclera = getTrimmedMeanColor(eyeColors, 0.8, 0.97);
+  const pixelCount = image.width * image.height;
+  const colors = range(0, pixelCount, Math.ceil(pixelCount / SAMPLE_COUNT)).map(index =>
+    getLinearPixel(image, index),
+  );
+  const highlightExposure =
+    getLuminance(...getTrimmedMeanColor(colors, 0.98, 1)) / NORMAL_HIGHLIGHT_LUMINANCE;
+  const scleraExposure = getLuminance(...sclera) / NORMAL_SCLERA_LUMINANCE;
+  const exposure = clamp((clamp(scleraExposure, 0, 1.4) + highlightExposure) / 2, MIN_EXPOSURE, 1);
+  const scleraRatio = (sclera[0] + 0.002) / (sclera[2] + 0.002);
+  const cast = (scleraRatio / clamp(scleraRatio, ...NEUTRAL_SCLERA_RATIOS)) ** CAST_EXPONENT;
+  return computeRgb(channel => exposure * cast ** (1 - channel));
+}
+
+function estimateSideBalance({ image, face }: Subject, skinIndices: number[]): number {
+  const noseX = face.landmarks[LANDMARK.noseTip].x;
+  const [left, right] = [-1, 1].map(side => {
+    const indices = skinIndices.filter(index => side * ((index % image.width) - noseX) > 0);
+    return getLuminance(
+      ...getTrimmedMeanColor(
+        indices.map(index => getLinearPixel(image, index)),
+        0.3,
+        0.9,
+      ),
+    );
+  });
+  return clamp((2.5 * (right - left)) / (right + left + 1e-4), -1, 1);
+}
+
+function estimateGrainLevels({ data }: RgbImage, skinIndices: number[]): number {
+  const differences = skinIndices.map(index =>
+    Math.abs(data[index * 3 + 1] - data[Math.max(1, index * 3 - 2)]),
+  );
+  return Math.min(MAX_GRAIN_LEVELS, 0.6 * median([1, ...differences]));
+}
+
+export function estimatePhotoLighting(subject: Subject): PhotoLighting {
+  const skinIndices = sampleMaskIndices(subject.masks.faceSkin, SAMPLE_COUNT);
+  return {
+    lightColor: estimateLightColor(subject),
+    sideBalance: estimateSideBalance(subject, skinIndices),
+    grainLevels: estimateGrainLevels(subject.image, skinIndices),
+  };
+}
