@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { GeneratedResult } from '../domain/entities';
+import { GENERATION_LABELS } from '../domain/history';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { Grid } from './Grid';
+import { CARD_IMAGE_PROPS, PhotoCard } from './PhotoCard';
+import { StoredImage } from './StoredImage';
+
+export function ResultGrid({ results }: { results: GeneratedResult[] }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Grid>
+      {results.map(({ id, title, kind, thumbnailPath }) => (
+        <PhotoCard
+          key={id}
+          title={title}
+          subtitle={GENERATION_LABELS[kind]}
+          aspectRatio={3 / 4}
+          onPress={() => navigation.navigate('Result', { resultId: id })}
+        >
+          <StoredImage path={thumbnailPath} {...CARD_IMAGE_PROPS} />
+        </PhotoCard>
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useEnsureAccess } from '../hooks/useEnsureAccess';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsOnline, selectJob } from '../store/selectors';
+import { Button } from './Button';
+import { ScanFaceIcon } from './icons';
+
+export function ScanButton({ label = 'Scan my face' }: { label?: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const ensureAccess = useEnsureAccess();
+  const isOnline = useAppSelector(selectIsOnline);
+  // An unfinished scan may have used the free analysis; its retry needs no subscription.
+  const hasUnfinishedScan = useAppSelector(state => selectJob(state, 'analysis') !== undefined);
+  const openScan = useMutation({
+    async mutationFn() {
+      if (hasUnfinishedScan || (await ensureAccess('analysis'))) {
+        navigation.navigate('Scan');
+      }
+    },
+  });
+  return (
+    <Button
+      label={label}
+      icon={ScanFaceIcon}
+      isDisabled={!isOnline}
+      isBusy={openScan.isPending}
+      onPress={openScan.mutate}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors, spacing } from '../config/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+import { Stack } from './Stack';
+
+interface ScreenProps extends HeaderProps {
+  /** Shows the Offline banner while there is no connection. */
+  needsConnection?: boolean;
+  isPhotoPage?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Returns the content style for a screen's scroll view or list. */
+export function useContentStyle(hasFooter = false): ViewStyle {
+  const bottomInset = useBottomInset();
+  return {
+    flexGrow: 1,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm + (hasFooter ? 0 : bottomInset),
+  };
+}
+
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  return <Stack style={[styles.footer, { paddingBottom: useBottomInset() }]}>{children}</Stack>;
+}
+
+export function Screen({
+  needsConnection,
+  isPhotoPage,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  return (
+    <View style={[styles.screen, isPhotoPage && styles.photoPage]}>
+      <Header {...headerProps} />
+      {needsConnection && <OfflineBanner />}
+      <Stack gap="none" isFlexible>
+        {children}
+      </Stack>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </View>
+  );
+}
+
+export function ScrollContent({
+  hasFooter,
+  children,
+}: {
+  hasFooter?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={[useContentStyle(hasFooter), styles.sections]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ScrollScreen({ children, ...props }: ScreenProps): ReactNode {
+  return (
+    <Screen {...props}>
+      <ScrollContent hasFooter={Boolean(props.footer)}>{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  photoPage: { backgroundColor: colors.photoPage },
+  sections: { gap: spacing.lg },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+interface Countdown {
+  /** Null while the countdown is not running. */
+  remainingSeconds: number | null;
+  start(seconds: number): void;
+  cancel(): void;
+}
+
+export function useCountdown(onFinish: () => void): Countdown {
+  const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
+  const finishCountdown = useEffectEvent(onFinish);
+
+  useEffect(() => {
+    if (remainingSeconds === null) return undefined;
+    const timeout = setTimeout(() => {
+      setRemainingSeconds(remainingSeconds > 1 ? remainingSeconds - 1 : null);
+      if (remainingSeconds === 1) finishCountdown();
+    }, 1_000);
+    return () => clearTimeout(timeout);
+  }, [remainingSeconds]);
+
+  return { remainingSeconds, start: setRemainingSeconds, cancel: () => setRemainingSeconds(null) };
+}

@@ -1,0 +1,117 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PlusIcon } from '../../components/icons';
+import { ClosetIllustration } from '../../components/illustrations/illustrations';
+import { PillTabs } from '../../components/PillTabs';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/Toast';
+import { spacing } from '../../config/theme';
+import { MAX_CLOSET_ITEM_COUNT } from '../../domain/closet/closetItem';
+import { formatCount } from '../../domain/formatting';
+import { ProblemError } from '../../domain/problem';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TabParamList } from '../../navigation/routes';
+import { selectClosetItems } from '../../store/selectors';
+import { AddMenu } from './AddMenu';
+import { ClosetGrid } from './ClosetGrid';
+import { ClosetStatus } from './ClosetStatus';
+import { ComboList } from './ComboList';
+import { LabelDialog } from './LabelDialog';
+import { SuggestionList } from './SuggestionList';
+
+const TAB_LABELS = { all: 'All', suits: 'Suits me', combos: 'New combos', suggestions: 'Add next' };
+
+export function ClosetScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Closet'>): ReactNode {
+  const addedItemId = route.params?.addedItemId;
+  const items = useAppSelector(selectClosetItems);
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('all');
+  const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const remainingCapacity = MAX_CLOSET_ITEM_COUNT - items.length;
+  const isEmpty = items.length === 0;
+
+  function openAddMenu(): void {
+    if (remainingCapacity > 0) setIsAddMenuOpen(true);
+    else showErrorToast(new ProblemError('closet_full'));
+  }
+
+  function renderContent(): ReactNode {
+    const addButton = <Button label="Add" icon={PlusIcon} onPress={openAddMenu} />;
+    if (!isEmpty && tab === 'combos') return <ComboList addButton={addButton} />;
+    if (!isEmpty && tab === 'suggestions') return <SuggestionList addButton={addButton} />;
+
+    const visibleItems = tab === 'suits' ? items.filter(item => item.verdict === 'suits') : items;
+    if (visibleItems.length > 0)
+      return <ClosetGrid key={tab} items={visibleItems} header={<ClosetStatus />} />;
+    return (
+      <ScrollContent>
+        <ClosetStatus />
+        {isEmpty ? (
+          <EmptyState
+            illustration={<ClosetIllustration />}
+            title="Your closet is empty"
+            message="Add clothes you own to see what suits you and what goes together."
+          >
+            {addButton}
+          </EmptyState>
+        ) : (
+          <EmptyState
+            title="No matches yet"
+            message="Checked pieces in your best colors appear here."
+          >
+            {addButton}
+          </EmptyState>
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <Screen
+      title="Closet"
+      needsConnection
+      actions={
+        !isEmpty && (
+          <>
+            <Text variant="badge" color="textMuted">
+              {formatCount(items.length, 'piece')}
+            </Text>
+            <IconButton icon={PlusIcon} label="Add to closet" onPress={openAddMenu} />
+          </>
+        )
+      }
+    >
+      {!isEmpty && (
+        <View style={styles.tabs}>
+          <PillTabs labels={TAB_LABELS} value={tab} onChange={setTab} />
+        </View>
+      )}
+      {renderContent()}
+      {isAddMenuOpen && (
+        <AddMenu
+          remainingCapacity={remainingCapacity}
+          onItemAdded={itemId => navigation.setParams({ addedItemId: itemId })}
+          onClose={() => setIsAddMenuOpen(false)}
+        />
+      )}
+      {addedItemId !== undefined && (
+        <LabelDialog
+          itemId={addedItemId}
+          title="Added to your closet"
+          onClose={() => navigation.setParams({ addedItemId: undefined })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxs },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HorizontalList } from '../../components/HorizontalList';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { StoredImage } from '../../components/StoredImage';
+import { SelectableSwatch } from '../../components/Swatch';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, gradients, radii, spacing } from '../../config/theme';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+
+/** Surrounds the user's face with one color, as a color analyst does with cloth. */
+export function DrapeScreen({ navigation, route }: ScreenProps<'Drape'>): ReactNode {
+  const { analysisId, colorHex } = route.params;
+  const { GradientView } = useServices();
+  const analysis = useAppSelector(state => state.records.analyses[analysisId]);
+  if (!analysis) return null;
+
+  const swatches = [...analysis.bestColors, ...analysis.cautionColors];
+  const isBestColor = analysis.bestColors.some(({ hex }) => hex === colorHex);
+  return (
+    <Screen
+      title="Color drape"
+      isModal
+      footer={
+        <>
+          <Stack gap="xxs">
+            <Text variant="title" isCentered>
+              {swatches.find(({ hex }) => hex === colorHex)?.name}
+            </Text>
+            <Text color="textSecondary" isCentered>
+              {isBestColor ? 'Wear it near your face.' : 'Use sparingly, away from your face.'}
+            </Text>
+          </Stack>
+          <HorizontalList>
+            {swatches.map(({ name, hex }) => (
+              <Touchable
+                key={hex}
+                label={name}
+                aria-selected={hex === colorHex}
+                onPress={() => navigation.setParams({ colorHex: hex })}
+                style={styles.swatch}
+              >
+                <SelectableSwatch hex={hex} isSelected={hex === colorHex} />
+              </Touchable>
+            ))}
+          </HorizontalList>
+        </>
+      }
+    >
+      <View style={[styles.drape, { backgroundColor: colorHex }]}>
+        <GradientView colors={gradients.fabricFolds} direction="horizontal" />
+        <View style={[styles.opening, { backgroundColor: analysis.undertoneDetails.skinHex }]}>
+          {analysis.thumbnailPath !== null && (
+            <StoredImage path={analysis.thumbnailPath} style={styles.photo} />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  drape: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.xs,
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  opening: { width: '58%', aspectRatio: 3 / 4, borderRadius: '50%', overflow: 'hidden' },
+  photo: { flex: 1, transform: [{ scale: 1.35 }] },
+  swatch: { flexGrow: 1, alignItems: 'center' },
+});

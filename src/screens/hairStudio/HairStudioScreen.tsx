@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { HairIllustration } from '../../components/illustrations/illustrations';
+import { ScanButton } from '../../components/ScanButton';
+import { ScrollScreen } from '../../components/Screen';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLatestAnalysis } from '../../store/selectors';
+import { HairStudio } from './HairStudio';
+
+export function HairStudioScreen(): ReactNode {
+  const analysis = useAppSelector(
+    selectLatestAnalysis,
+    (previous, next) => previous?.id === next?.id,
+  );
+  if (analysis) {
+    return <HairStudio analysis={analysis} />;
+  }
+  return (
+    <ScrollScreen title="Hair Studio" needsConnection>
+      <EmptyState
+        illustration={<HairIllustration />}
+        title="Scan first"
+        message="We choose cuts for your face shape and colors for your undertone."
+      >
+        <ScanButton />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { Badge } from '../../components/Badge';
+import { Header } from '../../components/Header';
+import { StoredImage } from '../../components/StoredImage';
+import { colors } from '../../config/theme';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectResult } from '../../store/selectors';
+import { SalonCardSheet } from './SalonCardSheet';
+import { useFittedSize } from './useFittedSize';
+
+const MAX_ZOOM_SCALE = 4;
+
+export function FullScreenResultScreen({ route }: ScreenProps<'FullScreen'>): ReactNode {
+  const result = useAppSelector(state => selectResult(state, route.params.resultId));
+  const [photoSize, handleLayout] = useFittedSize(result?.aspectRatio ?? 1);
+  return (
+    <View style={styles.screen}>
+      <View style={styles.photoArea} onLayout={handleLayout}>
+        {result && (
+          <ResumableZoom maxScale={MAX_ZOOM_SCALE} extendGestures>
+            <StoredImage
+              path={result.imagePath}
+              accessible
+              accessibilityLabel={result.title}
+              allowDownscaling={false}
+              style={photoSize}
+            />
+          </ResumableZoom>
+        )}
+      </View>
+      <View style={styles.header}>
+        <Header isModal actions={<Badge label="AI preview · pinch to zoom" />} />
+      </View>
+      {result?.salonCard && <SalonCardSheet {...result.salonCard} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.photoPage },
+  photoArea: { flex: 1, overflow: 'hidden' },
+  header: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
