@@ -71,19 +71,29 @@ export function GenerationLayout({
     return <GenerateButton {...button} />;
   }
 
+  // A full-body photo is shown whole, clear of the header.
+  const isFullBleed = photo !== undefined && subject === 'selfie';
+  const picture = photo ? (
+    <>
+      <StoredImage
+        path={photo.path}
+        accessible
+        accessibilityLabel={`Your ${PHOTO_NAMES[subject]}`}
+        contentFit={isFullBleed ? 'cover' : 'contain'}
+        style={StyleSheet.absoluteFill}
+      />
+      {job.isPending && <ScanLine />}
+    </>
+  ) : (
+    illustration
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.photoArea}>
-        {photo && (
+        {isFullBleed && (
           <>
-            <StoredImage
-              path={photo.path}
-              accessible
-              accessibilityLabel={`Your ${PHOTO_NAMES[subject]}`}
-              contentFit={subject === 'body' ? 'contain' : 'cover'}
-              style={StyleSheet.absoluteFill}
-            />
-            {job.isPending && <ScanLine />}
+            {picture}
             <View style={styles.bottomScrim}>
               <GradientView colors={gradients.photoBottom} direction="vertical" />
             </View>
@@ -110,7 +120,7 @@ export function GenerationLayout({
           />
           <OfflineBanner />
         </View>
-        {!photo && <View style={styles.illustration}>{illustration}</View>}
+        {!isFullBleed && <View style={styles.insetPicture}>{picture}</View>}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -137,7 +147,7 @@ const styles = StyleSheet.create({
   photoArea: { flexGrow: 1 },
   topScrim: { paddingBottom: spacing.md },
   bottomScrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '24%' },
-  illustration: { flex: 1, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  insetPicture: { flex: 1, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   options: { flexGrow: 0 },
   optionsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   lockedOptions: { opacity: 0.6, pointerEvents: 'none' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, spacing } from '../config/theme';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset, useIsTabScreen } from '../hooks/useBottomInset';
+import { FailedJobBanners } from './FailedJobBanners';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { Stack } from './Stack';
@@ -37,10 +38,12 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
+  const isTabScreen = useIsTabScreen();
   return (
     <View style={[styles.screen, isPhotoPage && styles.photoPage]}>
       <Header {...headerProps} />
       {needsConnection && <OfflineBanner />}
+      {isTabScreen && <FailedJobBanners />}
       <Stack gap="none" isFlexible>
         {children}
       </Stack>

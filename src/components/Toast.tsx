@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     padding: spacing.md,
     borderRadius: radii.toast,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.chip,
     boxShadow: floatingShadow,
   },

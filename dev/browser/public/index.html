@@ -24,6 +24,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor while a Switch is on. */
+      div:has(> [role='switch']) > div:nth-child(2) {
+        background: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -72,7 +72,14 @@ export function ClosetItemScreen({ navigation, route }: ScreenProps<'ClosetItem'
           />
         )}
       </Stack>
-      <Section title="What is it?" subtitle="Correct this if we got it wrong.">
+      <Section
+        title="What is it?"
+        subtitle={
+          item.category
+            ? 'Correct this if we got it wrong.'
+            : 'The check works this out, or you can choose.'
+        }
+      >
         <Row gap="xs" isWrapping style={styles.categories}>
           {garmentCategorySchema.options.map(category => (
             <Chip

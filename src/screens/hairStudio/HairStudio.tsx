@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { HairCut } from '../../../contract/catalog';
 import { hairParamsSchema } from '../../../contract/generate';
 import type { HairColor } from '../../../contract/hairColors';
-import { ListCard } from '../../components/Card';
 import { GenerateButton } from '../../components/GenerateButton';
 import { SwitchRow } from '../../components/ListRow';
-import { ScrollScreen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
+import { Screen, useContentStyle } from '../../components/Screen';
+import { colors, spacing } from '../../config/theme';
 import type { Analysis, HairGeneration } from '../../domain/entities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGenerateMutation } from '../../hooks/useGenerateMutation';
@@ -15,9 +15,15 @@ import { CutBrowser } from './CutBrowser';
 import { SelectionPreview } from './SelectionPreview';
 import { SelfieButton } from './SelfieButton';
 
+/** On a shorter window, pinned color chips would leave too little room for the cuts. */
+const MIN_PINNING_HEIGHT = 780;
+
 export function HairStudio({ analysis }: { analysis: Analysis }): ReactNode {
   const navigation = useAppNavigation();
   const generate = useGenerateMutation();
+  const contentStyle = useContentStyle(true);
+  const { height, fontScale } = useWindowDimensions();
+  const canPinColors = height / fontScale >= MIN_PINNING_HEIGHT;
   const [chosenCut, setChosenCut] = useState<HairCut>();
   const [color, setColor] = useState<HairColor>();
   const [keepCut, setKeepCut] = useState(false);
@@ -39,7 +45,7 @@ export function HairStudio({ analysis }: { analysis: Analysis }): ReactNode {
   }
 
   return (
-    <ScrollScreen
+    <Screen
       title="Hair Studio"
       needsConnection
       actions={<SelfieButton />}
@@ -52,20 +58,34 @@ export function HairStudio({ analysis }: { analysis: Analysis }): ReactNode {
         />
       }
     >
-      <Stack>
-        <ListCard>
-          <SelectionPreview cut={cut} color={color} analysis={analysis} />
+      <ScrollView
+        contentContainerStyle={[contentStyle, styles.content]}
+        stickyHeaderIndices={canPinColors ? [1] : []}
+      >
+        <SelectionPreview cut={cut} color={color} analysis={analysis}>
           <SwitchRow title="Keep my cut" isOn={keepCut} onChange={setKeepCut} />
-        </ListCard>
-        <ColorChips undertone={analysis.undertone} selectedColor={color} onChange={setColor} />
-      </Stack>
-      <CutBrowser
-        faceShape={analysis.faceShape}
-        colorId={generation.params.colorId}
-        selectedCut={cut}
-        isDisabled={keepCut}
-        onChange={setChosenCut}
-      />
-    </ScrollScreen>
+        </SelectionPreview>
+        <View style={styles.colors}>
+          <ColorChips undertone={analysis.undertone} selectedColor={color} onChange={setColor} />
+        </View>
+        <CutBrowser
+          faceShape={analysis.faceShape}
+          colorId={generation.params.colorId}
+          selectedCut={cut}
+          isDisabled={keepCut}
+          onChange={setChosenCut}
+        />
+      </ScrollView>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  colors: {
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.page,
+  },
+});

@@ -4,7 +4,7 @@ import type { HairCut } from '../../../contract/catalog';
 import type { HairColor } from '../../../contract/hairColors';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, radii } from '../../config/theme';
 import type { Analysis } from '../../domain/entities';
 import { CutPicture } from './CutPicture';
 
@@ -14,6 +14,8 @@ interface SelectionPreviewProps {
   cut: HairCut | undefined;
   color: HairColor | undefined;
   analysis: Analysis;
+  /** Shown under the description. */
+  children: ReactNode;
 }
 
 function describeColor(color: HairColor | undefined, { undertone }: Analysis): string {
@@ -23,31 +25,38 @@ function describeColor(color: HairColor | undefined, { undertone }: Analysis): s
     : `In ${color.name}`;
 }
 
-export function SelectionPreview({ cut, color, analysis }: SelectionPreviewProps): ReactNode {
+export function SelectionPreview({
+  cut,
+  color,
+  analysis,
+  children,
+}: SelectionPreviewProps): ReactNode {
   const hasSelection = Boolean(cut ?? color);
   return (
-    <Row accessible aria-live="polite" gap="md" style={styles.preview}>
+    <Row gap="md">
       <View style={styles.picture}>
         <CutPicture cutId={cut?.id ?? COLOR_PREVIEW_CUT_ID} colorId={color?.id ?? null} />
       </View>
-      <Stack gap="xxs" isFlexible>
-        <Text variant="section">
-          {hasSelection ? (cut?.name ?? 'Your own cut') : 'Pick a cut or a color'}
-        </Text>
-        <Text color="textSecondary">
-          {hasSelection ? describeColor(color, analysis) : 'Previews on the mannequin are free.'}
-        </Text>
+      <Stack gap="none" isFlexible>
+        <Stack accessible aria-live="polite" gap="xxs">
+          <Text variant="button">
+            {hasSelection ? (cut?.name ?? 'Your own cut') : 'Pick a cut or a color'}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {hasSelection ? describeColor(color, analysis) : 'Mannequin previews are free.'}
+          </Text>
+        </Stack>
+        {children}
       </Stack>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingTop: spacing.sm },
   picture: {
     width: '28%',
     aspectRatio: 4 / 5,
-    borderRadius: radii.thumbnail,
+    borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: colors.placeholder,
   },

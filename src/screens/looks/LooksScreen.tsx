@@ -11,7 +11,6 @@ import {
 } from '../../components/illustrations/illustrations';
 import { TILE_SIZE } from '../../components/illustrations/Tile';
 import { Notice } from '../../components/Notice';
-import { ResultGrid } from '../../components/ResultGrid';
 import { ScanButton } from '../../components/ScanButton';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -24,6 +23,7 @@ import { useRemainingCount } from '../../hooks/useAllowanceQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLatestAnalysisId, selectResults } from '../../store/selectors';
+import { ResultGrid } from './ResultGrid';
 
 const RECENT_RESULT_COUNT = 6;
 const FEATURES = [

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ShieldCheckIcon, SmartphoneIcon, SparklesIcon } from '../../components/icons';
 import { LegalLinks } from '../../components/LegalLinks';
@@ -26,10 +27,10 @@ export function Consent(): ReactNode {
   return (
     <>
       <ScrollContent hasFooter>
-        <Text variant="hero" role="heading" style={{ marginTop: spacing.md }}>
-          Before you start
-        </Text>
-        <Stack>
+        <Stack style={styles.content}>
+          <Text variant="hero" role="heading">
+            Before you start
+          </Text>
           <Notice
             icon={SparklesIcon}
             iconColor="accent"
@@ -67,3 +68,7 @@ export function Consent(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xs },
+});

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { Badge } from '../../components/Badge';
-import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
 import { StoredImage } from '../../components/StoredImage';
-import { colors } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectResult } from '../../store/selectors';
@@ -17,7 +16,7 @@ export function FullScreenResultScreen({ route }: ScreenProps<'FullScreen'>): Re
   const result = useAppSelector(state => selectResult(state, route.params.resultId));
   const [photoSize, handleLayout] = useFittedSize(result?.aspectRatio ?? 1);
   return (
-    <View style={styles.screen}>
+    <Screen isModal isPhotoPage actions={<Badge label="AI preview · pinch to zoom" />}>
       <View style={styles.photoArea} onLayout={handleLayout}>
         {result && (
           <ResumableZoom maxScale={MAX_ZOOM_SCALE} extendGestures>
@@ -31,16 +30,9 @@ export function FullScreenResultScreen({ route }: ScreenProps<'FullScreen'>): Re
           </ResumableZoom>
         )}
       </View>
-      <View style={styles.header}>
-        <Header isModal actions={<Badge label="AI preview · pinch to zoom" />} />
-      </View>
       {result?.salonCard && <SalonCardSheet {...result.salonCard} />}
-    </View>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.photoPage },
-  photoArea: { flex: 1, overflow: 'hidden' },
-  header: { position: 'absolute', top: 0, left: 0, right: 0 },
-});
+const styles = StyleSheet.create({ photoArea: { flex: 1, overflow: 'hidden' } });

@@ -25,7 +25,7 @@ export function LicensesScreen(): ReactNode {
       {openPackage && (
         <Dialog title={openPackage.name} onClose={closePackage}>
           <Text variant="caption" color="textSecondary">
-            {licenses.texts[openPackage.textIndex]}
+            {openPackage.paragraphIndexes.map(index => licenses.paragraphs[index]).join('\n\n')}
           </Text>
           <Button label="Close" variant="secondary" onPress={closePackage} />
         </Dialog>

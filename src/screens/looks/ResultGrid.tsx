@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { GeneratedResult } from '../domain/entities';
-import { GENERATION_LABELS } from '../domain/history';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { Grid } from './Grid';
-import { CARD_IMAGE_PROPS, PhotoCard } from './PhotoCard';
-import { StoredImage } from './StoredImage';
+import type { GeneratedResult } from '../../domain/entities';
+import { GENERATION_LABELS } from '../../domain/history';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Grid } from '../../components/Grid';
+import { CARD_IMAGE_PROPS, PhotoCard } from '../../components/PhotoCard';
+import { StoredImage } from '../../components/StoredImage';
 
 export function ResultGrid({ results }: { results: GeneratedResult[] }): ReactNode {
   const navigation = useAppNavigation();
