@@ -61,7 +61,7 @@ export const HAIR_COLORS: HairColor[] = [
   {
     id: 'copper',
     name: 'Copper',
-    hex: '#96512E',
+    hex: '#8C4E2C',
     undertones: ['warm'],
     level: 7,
     tone: 'Copper gold',
@@ -85,7 +85,7 @@ export const HAIR_COLORS: HairColor[] = [
   {
     id: 'honey-blonde',
     name: 'Honey Blonde',
-    hex: '#B39264',
+    hex: '#B48F68',
     undertones: ['warm', 'neutral'],
     level: 8,
     tone: 'Gold',
@@ -93,7 +93,7 @@ export const HAIR_COLORS: HairColor[] = [
   {
     id: 'platinum',
     name: 'Platinum',
-    hex: '#CBBDA6',
+    hex: '#CBBAA4',
     undertones: ['cool'],
     level: 10,
     tone: 'Pearl',

@@ -1,4 +1,6 @@
+import { renderBestLook } from '../rendering/renderBestLook';
 import { renderHair } from '../rendering/renderHair';
+import { renderProfile } from '../rendering/renderProfile';
 import type { ImageModel } from './ImageModel';
 
 /** The renderers that run in this process. */
@@ -7,6 +9,10 @@ export const localImageModel: ImageModel = {
     switch (request.kind) {
       case 'hair':
         return renderHair(photo, request.params, seed);
+      case 'bestLook':
+        return renderBestLook(photo, request.params, seed);
+      case 'profile':
+        return renderProfile(photo, request.params, seed);
       default:
         throw new Error(`request.kind ${request.kind} has no renderer`);
     }

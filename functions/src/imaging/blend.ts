@@ -21,11 +21,3 @@ export function addGrain(canvas: RgbImage, noise: Plane, sigma: number, mask: Pl
     for (let offset = index * 3; offset < index * 3 + 3; offset++) data[offset] += change;
   }
 }
-
-/** Multiplies every channel of `canvas` by `gains`, in place. */
-export function scaleBrightness({ data }: RgbImage, gains: Plane): void {
-  for (let index = 0; index < gains.data.length; index++) {
-    for (let offset = index * 3; offset < index * 3 + 3; offset++)
-      data[offset] *= gains.data[index];
-  }
-}

@@ -1,5 +1,5 @@
 import { blurPlane } from './blur';
-import type { Rgb } from './color';
+import { getLinearPixel, type Rgb } from './color';
 import { getBoundingBox, type Point } from './geometry';
 import type { RgbImage, Size } from './image';
 import { rasterizePolygons } from './morphology';
@@ -39,4 +39,11 @@ export function paintPolygons(
     for (let channel = 0; channel < 3; channel++)
       data[index * 3 + channel] += opacity * (255 * color[channel] - data[index * 3 + channel]);
   });
+}
+
+/** Returns the linear colors of the pixels inside `polygon`. */
+export function getPolygonColors(image: RgbImage, polygon: Point[]): Rgb[] {
+  const colors: Rgb[] = [];
+  visitPolygonPixels(image, [polygon], 0, index => colors.push(getLinearPixel(image, index)));
+  return colors;
 }

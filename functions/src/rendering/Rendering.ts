@@ -3,6 +3,7 @@ import type { SalonCard } from '../../../contract/salonCard';
 import type { RgbImage } from '../imaging/image';
 import type { Face } from '../vision/faceMesh';
 import type { PartMasks } from '../vision/partMasks';
+import type { Pose } from '../vision/pose';
 
 /** A renderer's output, with what the safety check needs to compare it with its source. */
 export interface Rendering {
@@ -13,6 +14,8 @@ export interface Rendering {
   sourceFace: Face | null;
   /** The masks of `source`, in its size. */
   sourceMasks: PartMasks;
+  /** Present for a try-on. */
+  sourcePose?: Pose;
   salonCard?: SalonCard;
   appliedItems?: AppliedItem[];
 }

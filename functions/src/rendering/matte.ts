@@ -9,7 +9,7 @@ import { resizeImage, resizePlane, scaleSize } from '../imaging/resample';
 
 const STATISTICS_PIXELS_PER_CM = 5;
 /** The band around the mask's edge in which color decides the opacity. */
-const BAND_CM = { inside: 1.3, outside: 2.2 };
+const BAND_CM = { inside: 1.3, outside: 3.2 };
 /** The colors of the two sides are sampled beyond these distances from the edge. */
 const SAMPLE_DISTANCE_CM = { inside: 0.45, outside: 0.7 };
 const GUIDED_RADIUS_CM = 0.35;
@@ -90,7 +90,7 @@ export function estimateMatte(image: RgbImage, mask: Plane, pixelsPerCm: number)
   const guided = applyGuidedFilter(image, mask, GUIDED_RADIUS_CM * pixelsPerCm);
   const alpha = createPlane(image);
   for (let index = 0; index < alpha.data.length; index++) {
-    alpha.data[index] = smoothstep(0.15, 0.85, guided.data[index]);
+    alpha.data[index] = smoothstep(0.1, 0.95, guided.data[index]);
     if (confidence.data[index] === 0) continue;
     let [projection, squaredLength] = [0, 1];
     for (let offset = index * 3; offset < index * 3 + 3; offset++) {
@@ -100,7 +100,7 @@ export function estimateMatte(image: RgbImage, mask: Plane, pixelsPerCm: number)
     }
     // The dead zones absorb the noise of each side, the more so where the mask agrees.
     const projected = clamp(
-      (projection / squaredLength - 0.06) / lerp(0.94, 0.72, alpha.data[index]),
+      (projection / squaredLength - 0.04) / lerp(0.94, 0.72, alpha.data[index]),
     );
     alpha.data[index] = lerp(alpha.data[index], projected, confidence.data[index]);
   }

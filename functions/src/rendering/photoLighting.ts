@@ -1,16 +1,18 @@
 import { range } from 'es-toolkit';
 import { median } from 'simple-statistics';
+import type { Color } from '../../../contract/color';
 import {
   computeRgb,
+  convertRgbToLinear,
   getLinearPixel,
   getLuminance,
   getTrimmedMeanColor,
+  parseHexColor,
   type Rgb,
 } from '../imaging/color';
-import type { Point } from '../imaging/geometry';
 import type { RgbImage } from '../imaging/image';
 import { clamp } from '../imaging/math';
-import { visitPolygonPixels } from '../imaging/paint';
+import { getPolygonColors } from '../imaging/paint';
 import { sampleMaskIndices } from '../imaging/planeArithmetic';
 import { EYES, getEyeOutline, LANDMARK } from '../vision/faceLandmarks';
 import { getLandmarks } from '../vision/faceMesh';
@@ -33,12 +35,6 @@ export interface PhotoLighting {
   sideBalance: number;
   /** The standard deviation of the sensor noise, in 8-bit levels. */
   grainLevels: number;
-}
-
-function getPolygonColors(image: RgbImage, polygon: Point[]): Rgb[] {
-  const colors: Rgb[] = [];
-  visitPolygonPixels(image, [polygon], 0, index => colors.push(getLinearPixel(image, index)));
-  return colors;
 }
 
 /** Reads the light from the sclera and the highlights, never from skin, which would confuse it with complexion. */
@@ -89,4 +85,10 @@ export function estimatePhotoLighting(subject: Subject): PhotoLighting {
     sideBalance: estimateSideBalance(subject, skinIndices),
     grainLevels: estimateGrainLevels(subject.image, skinIndices),
   };
+}
+
+/** Returns the linear color that a product has under `lightColor`. */
+export function getLitColor({ hex }: Color, lightColor: Rgb): Rgb {
+  const albedo = convertRgbToLinear(parseHexColor(hex));
+  return computeRgb(channel => albedo[channel] * lightColor[channel]);
 }

@@ -61,10 +61,10 @@ export const BOBS: Cut[] = [
     name: 'A-Line Bob',
     groom: {
       generator: 'draped',
-      lengthCm: 26,
+      lengthCm: 28,
       volumeCm: 1.1,
       partingCm: 2.8,
-      frontExtraCm: 8,
+      frontExtraCm: 5,
       endBendCm: 1.2,
     },
     textureId: 'sleek',

@@ -1,12 +1,16 @@
 import { blurPlane } from '../../imaging/blur';
-import { createPlane, type Plane } from '../../imaging/image';
+import type { Point } from '../../imaging/geometry';
+import { createPlane, type Plane, samplePlane } from '../../imaging/image';
 import { getWeightedMean } from '../../imaging/planeArithmetic';
+import type { Random } from '../../imaging/random';
 import { resizePlane, scaleSize } from '../../imaging/resample';
 
 const CELL_SIZE_PX = 4;
 const TENSOR_SIGMA_CM = { fine: 0.28, coarse: 1.1 };
 /** The coarse tensor decides where the hair shows no detail. */
-const COARSE_WEIGHT = 0.4;
+const COARSE_WEIGHT = 0.7;
+/** The mean number of noise strands over each pixel. */
+const STRAND_OVERDRAW = 1.5;
 
 /** The local direction of the strands, one unit vector for each cell of CELL_SIZE_PX. */
 export interface HairFlow {
@@ -66,39 +70,76 @@ export function estimateHairFlow(
   };
 }
 
-/** Line integral convolution: averages `plane` along the flow, `stepCount` steps each way, under `mask`. */
-export function convolveAlongFlow(
-  plane: Plane,
-  { directionX, directionY }: HairFlow,
-  mask: Plane,
-  stepPx: number,
-  stepCount: number,
-): Plane {
+function getCell({ directionX }: HairFlow, x: number, y: number): number {
+  return ((y / CELL_SIZE_PX) | 0) * directionX.width + ((x / CELL_SIZE_PX) | 0);
+}
+
+/** Averages `plane` over five pixels along the flow, under `mask`, which keeps strands and removes noise. */
+export function smoothAlongFlow(plane: Plane, flow: HairFlow, mask: Plane): Plane {
   const { width, height, data } = plane;
   const result = createPlane(plane);
-  const getCell = (x: number, y: number): number =>
-    ((y / CELL_SIZE_PX) | 0) * directionX.width + ((x / CELL_SIZE_PX) | 0);
-  for (let index = 0; index < data.length; index++) {
-    if (mask.data[index] === 0) continue;
-    let sum = data[index];
-    for (let sign = -1; sign <= 1; sign += 2) {
-      let x = (index % width) + 0.5;
-      let y = ((index / width) | 0) + 0.5;
-      let stepX = sign * directionX.data[getCell(x, y)];
-      let stepY = sign * directionY.data[getCell(x, y)];
-      for (let step = 0; step < stepCount; step++) {
-        const cell = getCell(x, y);
-        const lengthPx =
-          directionX.data[cell] * stepX + directionY.data[cell] * stepY < 0 ? -stepPx : stepPx;
-        stepX = directionX.data[cell] * lengthPx;
-        stepY = directionY.data[cell] * lengthPx;
-        x += stepX;
-        y += stepY;
-        if (x < 0 || y < 0 || x >= width || y >= height) break;
-        sum += data[(y | 0) * width + (x | 0)];
-      }
+  for (let y = 3; y < height - 3; y++) {
+    for (let x = 3, index = y * width + 3; x < width - 3; x++, index++) {
+      if (mask.data[index] === 0) continue;
+      const directionX = flow.directionX.data[getCell(flow, x, y)];
+      const directionY = flow.directionY.data[getCell(flow, x, y)];
+      let sum = 0;
+      for (let step = -2; step <= 2; step++)
+        sum +=
+          data[((y + 0.5 + step * directionY) | 0) * width + ((x + 0.5 + step * directionX) | 0)];
+      result.data[index] = sum / 5;
     }
-    result.data[index] = sum / (2 * stepCount + 1);
   }
   return result;
+}
+
+/** Adds `value` along the streamline from `start`, fading in and out. */
+function addStreamline(
+  { width, height, data }: Plane,
+  flow: HairFlow,
+  start: Point,
+  lengthPx: number,
+  value: number,
+): void {
+  let { x, y } = start;
+  // The flow has no sign, so the start's column parity chooses which way to follow it.
+  let stepX = (x | 0) % 2 ? 1 : -1;
+  let stepY = stepX;
+  for (
+    let step = 0;
+    step < lengthPx && x >= 0 && y >= 0 && x < width - 1 && y < height - 1;
+    step++
+  ) {
+    const weight = (value * step * (lengthPx - step)) / lengthPx ** 2;
+    const index = (y | 0) * width + (x | 0);
+    const fractionX = x - (x | 0);
+    const fractionY = y - (y | 0);
+    data[index] += weight * (1 - fractionX) * (1 - fractionY);
+    data[index + 1] += weight * fractionX * (1 - fractionY);
+    data[index + width] += weight * (1 - fractionX) * fractionY;
+    data[index + width + 1] += weight * fractionX * fractionY;
+    const cell = getCell(flow, x, y);
+    const sign =
+      flow.directionX.data[cell] * stepX + flow.directionY.data[cell] * stepY < 0 ? -1 : 1;
+    stepX = sign * flow.directionX.data[cell];
+    stepY = sign * flow.directionY.data[cell];
+    x += stepX;
+    y += stepY;
+  }
+}
+
+/** Returns a zero-mean texture of strands of `lengthPx` that follow the flow under `mask`. */
+export function createStrandNoise(
+  flow: HairFlow,
+  mask: Plane,
+  lengthPx: number,
+  random: Random,
+): Plane {
+  const noise = createPlane(mask);
+  for (let count = (STRAND_OVERDRAW * mask.data.length) / lengthPx; count > 0; count--) {
+    const start = { x: random.uniform(0, mask.width - 1), y: random.uniform(0, mask.height - 1) };
+    if (samplePlane(mask, start.x, start.y) > 0)
+      addStreamline(noise, flow, start, lengthPx, random.normal(4));
+  }
+  return noise;
 }

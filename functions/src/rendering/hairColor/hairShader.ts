@@ -4,13 +4,16 @@ import { lerp, smoothstep } from '../../imaging/math';
 const MAX_SHADE = 8;
 const TABLE_STEPS_PER_SHADE = 256;
 /** The reflectance of the cuticle, which does not depend on the pigment. It keeps black hair readable. */
-const SURFACE_REFLECTANCE = 0.05;
+const SURFACE_REFLECTANCE = 0.06;
+const REFLECTION_TINT_EXPONENT = 0.35;
 /** The part of a highlight that passes through the fiber and takes its color. */
 const TINTED_HIGHLIGHT_GAIN = 1.1;
 /** Light hair scatters light into its own shadows, which lowers its contrast. */
-const CONTRAST_EXPONENTS = { dark: 1.05, light: 0.72 };
+const CONTRAST_EXPONENTS = { dark: 1.15, light: 1 };
 /** Light in the shadows has crossed several fibers, so absorbed channels fall faster. */
-const SHADOW_SATURATION = 0.1;
+const SHADOW_SATURATION = 0.14;
+/** Weaker reflections than this are suppressed; otherwise dark hair turns gray all over. */
+const SHEEN_KNEE = 0.9;
 const HIGHLIGHT_KNEE = 0.55;
 
 /** Returns the 8-bit value of one channel of hair. `shade` is 1 for the median hair pixel. */
@@ -40,12 +43,19 @@ export function createHairShader(hairColor: Rgb, lightColor: Rgb): ShadeHair {
     const shade = Math.floor(index / 3) / TABLE_STEPS_PER_SHADE;
     return lightColor[channel] * compressHighlight(albedo[channel] * shade ** exponent);
   });
-  const reflection = Float32Array.from(lightColor, value => value * SURFACE_REFLECTANCE);
+  const reflection = Float32Array.from(
+    lightColor,
+    (value, channel) =>
+      value * SURFACE_REFLECTANCE * (albedo[channel] / luminance) ** REFLECTION_TINT_EXPONENT,
+  );
   return (channel, shade, specular) => {
     const step = Math.min(
       tableLength - 1,
       ((shade + TINTED_HIGHLIGHT_GAIN * specular) * TABLE_STEPS_PER_SHADE) | 0,
     );
-    return convertLinearToByte(table[step * 3 + channel] + specular * reflection[channel]);
+    return convertLinearToByte(
+      table[step * 3 + channel] +
+        (specular * specular * reflection[channel]) / (specular + SHEEN_KNEE),
+    );
   };
 }

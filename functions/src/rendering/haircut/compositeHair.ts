@@ -3,20 +3,22 @@ import { blurPlane } from '../../imaging/blur';
 import type { Rgb } from '../../imaging/color';
 import { cloneImage, createPlane, type Plane, type RgbImage } from '../../imaging/image';
 import { clamp } from '../../imaging/math';
-import { sampleMaskIndices } from '../../imaging/planeArithmetic';
+import { invertMask, multiplyPlanes, sampleMaskIndices } from '../../imaging/planeArithmetic';
 import { createHairShader, type ShadeHair } from '../hairColor/hairShader';
 import type { PhotoLighting } from '../photoLighting';
+import { shadeSkin } from './plate/shadeSkin';
 import type { Hair } from './renderHairLayer';
 
 const GAP_SIGMA_CM = 0.35;
-const GAP_DARKENING_PER_CM = 0.5;
+const GAP_DARKENING_PER_CM = 0.7;
+/** Hair that turns toward the face and neck receives less light. */
+const INNER_SHADE = { sigmaCm: 1.3, strength: 1.35 };
 const SHADOW_SIGMA_CM = 1.1;
-const SHADOW_STRENGTH = { near: 0.26, far: 0.42 };
+const SHADOW_STRENGTH = { near: 0.26, far: 0.36 };
 const SHADOW_DROP_CM = 0.35;
-/** Light scatters under the skin, so its shadows lose less red than blue. */
-const SHADOW_TINT = [0.92, 1.02, 1.06];
+
 /** The shade of the roots that lie under the strands. */
-const SCALP_SHADE = 0.42;
+const SCALP_SHADE = 0.33;
 const STUBBLE_CONTRAST = 0.55;
 
 export interface CompositeInput {
@@ -25,6 +27,8 @@ export interface CompositeInput {
   hair: Hair;
   /** The pixels that hair casts a shadow on. */
   shadowReceiver: Plane;
+  /** The face and neck. */
+  skin: Plane;
   /** Linear. */
   hairColor: Rgb;
   lighting: PhotoLighting;
@@ -34,7 +38,12 @@ export interface CompositeInput {
 }
 
 /** Returns the factor from the premultiplied layer to shade. An unsharp mask of depth darkens the gaps between locks. */
-function getShadeGains(hair: Hair, blurredCoverage: Plane, pixelsPerCm: number): Plane {
+function getShadeGains({ hair, skin, pixelsPerCm }: CompositeInput, blurredCoverage: Plane): Plane {
+  const nearbySkin = blurPlane(
+    multiplyPlanes(skin, invertMask(hair.coverage)),
+    INNER_SHADE.sigmaCm * pixelsPerCm,
+  ).data;
+  const dropOffset = Math.round(INNER_SHADE.sigmaCm * pixelsPerCm) * skin.width;
   const blurredDepth = blurPlane(hair.depth, GAP_SIGMA_CM * pixelsPerCm).data;
   const gains = createPlane(hair.coverage);
   for (let index = 0; index < gains.data.length; index++) {
@@ -43,27 +52,31 @@ function getShadeGains(hair: Hair, blurredCoverage: Plane, pixelsPerCm: number):
     const recessCm =
       (hair.depth.data[index] / coverage - blurredDepth[index] / blurredCoverage.data[index]) /
       pixelsPerCm;
-    gains.data[index] = clamp(1 - GAP_DARKENING_PER_CM * recessCm * coverage, 0.5, 1.2) / coverage;
+    const innerGain = Math.max(
+      0.2,
+      1 - INNER_SHADE.strength * nearbySkin[Math.max(0, index - dropOffset)],
+    );
+    gains.data[index] =
+      (innerGain * clamp(1 - GAP_DARKENING_PER_CM * recessCm * coverage, 0.45, 1.25)) / coverage;
   }
   return gains;
 }
 
 function drawShadow(
-  { width, data }: RgbImage,
+  canvas: RgbImage,
   { hair, shadowReceiver, pixelsPerCm }: CompositeInput,
   nearCoverage: Plane,
 ): void {
   const farCoverage = blurPlane(hair.coverage, SHADOW_SIGMA_CM * pixelsPerCm).data;
-  const dropOffset = Math.round(SHADOW_DROP_CM * pixelsPerCm) * width;
+  const dropOffset = Math.round(SHADOW_DROP_CM * pixelsPerCm) * canvas.width;
+  const gains = createPlane(canvas);
   for (let index = 0; index < farCoverage.length; index++) {
     const occlusion =
       SHADOW_STRENGTH.near * nearCoverage.data[index] +
-      SHADOW_STRENGTH.far * farCoverage[Math.max(index - dropOffset, index % width)];
-    const shadow = occlusion * shadowReceiver.data[index];
-    if (shadow < 2e-3) continue;
-    for (let channel = 0; channel < 3; channel++)
-      data[index * 3 + channel] *= 1 - shadow * SHADOW_TINT[channel];
+      SHADOW_STRENGTH.far * farCoverage[index < dropOffset ? index : index - dropOffset];
+    gains.data[index] = 1 - occlusion * shadowReceiver.data[index];
   }
+  shadeSkin(canvas, gains);
 }
 
 function drawScalp(
@@ -113,6 +126,6 @@ export function compositeHair(input: CompositeInput): RgbImage {
   const blurredCoverage = blurPlane(hair.coverage, GAP_SIGMA_CM * pixelsPerCm);
   drawShadow(canvas, input, blurredCoverage);
   drawScalp(canvas, hair.scalpDensity, noise, shadeHair);
-  drawStrands(canvas, input, getShadeGains(hair, blurredCoverage, pixelsPerCm), noise, shadeHair);
+  drawStrands(canvas, input, getShadeGains(input, blurredCoverage), noise, shadeHair);
   return canvas;
 }

@@ -24,8 +24,8 @@ const MAX_VISIBLE_AZIMUTH_RAD = 1.2;
 /** The limits of the hairline relative to the average. Hair below them is bangs, not roots. */
 const HAIRLINE_CHANGE_RAD = { minAtCenter: -0.17, minAtTemple: -0.06, max: 0.16 };
 /** The new hairline overlaps the skin slightly, which hides the edge of the removed hair. */
-const HAIRLINE_OVERLAP_RAD = 0.03;
-const SMOOTHING_RADIUS = 3;
+const HAIRLINE_OVERLAP_RAD = 0.02;
+const SMOOTHING_RADIUS = 5;
 
 function sampleAtScalp(head: Head, mask: Plane, direction: Vector3, heightCm = 0): number {
   const { x, y } = projectToImage(head.frame, getScalpPosition(head, direction, heightCm));
@@ -81,8 +81,8 @@ function measureHairlineChangeRad(head: Head, { masks }: Subject, azimuthRad: nu
       createDirection(azimuthRad, getAverageHairlineRad(azimuthRad) + changeRad),
     ) > 0.5;
   const minChangeRad = lerp(minAtCenter, minAtTemple, smoothstep(0.3, 0.9, Math.abs(azimuthRad)));
-  const hasBangs = isHair(2 * minAtCenter);
-  if (hasBangs) return minAtTemple;
+  const hasBangs = isHair(minAtCenter - HAIRLINE_OVERLAP_RAD);
+  if (hasBangs) return 0;
   for (let changeRad = minChangeRad; changeRad < 2 * max; changeRad += SEARCH_STEP_RAD) {
     if (isHair(changeRad)) return Math.min(changeRad, max) - HAIRLINE_OVERLAP_RAD;
   }

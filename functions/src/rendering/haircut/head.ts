@@ -1,5 +1,5 @@
 import { lerp } from '../../imaging/math';
-import { type HeadFrame, type Vector3 } from '../../vision/headFrame';
+import type { HeadFrame, Vector3 } from '../../vision/headFrame';
 
 export const SKULL_CENTER_CM: Vector3 = [0, 4.6, -3.6];
 export const AVERAGE_SKULL_RADII_CM: Vector3 = [7.7, 8.9, 10];
@@ -11,16 +11,18 @@ const AVERAGE_HAIRLINE = [
   [0, 0.8],
   [0.45, 0.76],
   [0.8, 0.62],
-  [0.98, 0.38],
-  [1.1, 0.1],
-  [1.24, -0.15],
-  [1.3, -0.42],
+  [0.94, 0.38],
+  [1.04, 0.12],
+  [1.16, -0.13],
+  [1.24, -0.42],
   [1.45, -0.42],
   [1.52, -0.14],
   [1.85, -0.14],
   [2.2, -0.8],
   [Math.PI, -1.1],
 ];
+/** Hair thickens between these distances from the hairline. */
+export const HAIRLINE_FEATHER_CM = [-0.35, 0.8] as const;
 const HAIRLINE_SEGMENT_COUNT = 128;
 export const HAIRLINE_AZIMUTHS_RAD = Array.from(
   { length: HAIRLINE_SEGMENT_COUNT + 1 },

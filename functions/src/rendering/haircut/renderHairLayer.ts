@@ -1,6 +1,6 @@
 import type { Cut, Groom } from '../../catalog/Cut';
 import { computePlane, type Plane, type Size } from '../../imaging/image';
-import { smoothstep } from '../../imaging/math';
+import { lerp, smoothstep } from '../../imaging/math';
 import { createRandom } from '../../imaging/random';
 import { resizePlane, scaleSize } from '../../imaging/resample';
 import { createCombedGenerator } from './groom/combed';
@@ -8,7 +8,7 @@ import { createDrapedGenerator } from './groom/draped';
 import { generateGuides } from './groom/generateGuides';
 import type { PathGenerator } from './groom/path';
 import { createRadialGenerator } from './groom/radial';
-import { getHairlineDistanceCm, type Head } from './head';
+import { getHairlineDistanceCm, HAIRLINE_FEATHER_CM, type Head } from './head';
 import { createSkullRaycaster } from './skullProjection';
 import { generateStrands } from './strands/generateStrands';
 import { createLightGrid } from './strands/lightGrid';
@@ -22,10 +22,10 @@ import { TEXTURES } from './textures';
 const COUNTS_BY_GENERATOR = {
   draped: { lockScale: 1, guideCount: 2000, strandCount: 19_000 },
   combed: { lockScale: 3, guideCount: 4200, strandCount: 32_000 },
-  radial: { lockScale: 2.4, guideCount: 4400, strandCount: 15_000 },
+  radial: { lockScale: 2.4, guideCount: 4400, strandCount: 17_000 },
 };
-/** The scalp darkens between these distances from the hairline. */
-const HAIRLINE_FEATHER_CM = [-0.25, 0.75] as const;
+
+const MIN_SIDEBURN_DENSITY = 0.45;
 const SCALP_REDUCTION = 2;
 
 export interface HairInput {
@@ -56,10 +56,13 @@ function renderScalpDensity(head: Head, generator: PathGenerator, size: Size): P
   const castRay = createSkullRaycaster(head);
   const reduced = computePlane(scaleSize(size, 1 / SCALP_REDUCTION), (_, x, y) => {
     const root = castRay((x + 0.25) * SCALP_REDUCTION, (y + 0.25) * SCALP_REDUCTION);
-    return root
-      ? smoothstep(...HAIRLINE_FEATHER_CM, getHairlineDistanceCm(head, root)) *
-          generator.getDensity(root)
-      : 0;
+    if (!root) return 0;
+    const sideburnThinning = lerp(MIN_SIDEBURN_DENSITY, 1, smoothstep(-0.35, 0.25, root[1]));
+    return (
+      smoothstep(...HAIRLINE_FEATHER_CM, getHairlineDistanceCm(head, root)) *
+      generator.getDensity(root) *
+      sideburnThinning
+    );
   });
   return resizePlane(reduced, size);
 }
@@ -69,7 +72,7 @@ export function renderHairLayer({ head, cut, occluder, sideBalance, seed }: Hair
   const random = createRandom(seed);
   const texture = TEXTURES[cut.textureId];
   const { lockScale, guideCount, strandCount } = COUNTS_BY_GENERATOR[cut.groom.generator];
-  const lockCount = texture.lockCount * (texture.plyCount ? 1 : lockScale);
+  const lockCount = texture.lockCount * (texture.plyCount ? Math.sqrt(lockScale) : lockScale);
   const generator = createPathGenerator(head, cut.groom);
 
   const guides = projectGuides(

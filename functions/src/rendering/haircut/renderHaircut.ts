@@ -1,8 +1,8 @@
 import type { Cut } from '../../catalog/Cut';
 import type { RgbImage } from '../../imaging/image';
-import { createWhiteNoise } from '../../imaging/noise';
 import { dilateMask } from '../../imaging/morphology';
-import { smoothstepPlane } from '../../imaging/planeArithmetic';
+import { createWhiteNoise } from '../../imaging/noise';
+import { addPlanes, smoothstepPlane } from '../../imaging/planeArithmetic';
 import { createRandom } from '../../imaging/random';
 import { resizePlane } from '../../imaging/resample';
 import type { HairEditInput } from '../HairEditInput';
@@ -48,6 +48,7 @@ export function renderHaircut(
     plate,
     hair,
     shadowReceiver: occluder.alpha,
+    skin: addPlanes(subject.masks.faceSkin, subject.masks.bodySkin),
     hairColor,
     lighting,
     pixelsPerCm: head.frame.pixelsPerCm,

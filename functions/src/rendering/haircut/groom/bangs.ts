@@ -7,7 +7,7 @@ import { getPartingSide } from './parting';
 import type { LockVariation, Path } from './path';
 
 const SEGMENT_COUNT = 14;
-const MAX_END_X = 0.93;
+const MAX_END_X = 0.88;
 const FOREHEAD_CLEARANCE_CM = 0.9;
 
 /** Lateral values are fractions of the skull's half width. */
@@ -51,19 +51,19 @@ export const BANGS: Record<BangsId, Bangs> = {
     raggednessCm: 0.6,
   },
   curtain: {
-    minRootZ: 0.35,
-    fanScale: 0.95,
-    sweep: 0.42,
-    aboveBrowCm: 0,
-    cornerDropCm: 7,
-    raggednessCm: 2,
-  },
-  side: {
-    minRootZ: 0.33,
+    minRootZ: 0.28,
     fanScale: 0.75,
     sweep: 0.62,
-    aboveBrowCm: 0.2,
-    cornerDropCm: 6,
+    aboveBrowCm: -0.4,
+    cornerDropCm: 8,
+    raggednessCm: 1.6,
+  },
+  side: {
+    minRootZ: 0.22,
+    fanScale: 0.55,
+    sweep: 0.7,
+    aboveBrowCm: 0,
+    cornerDropCm: 7,
     raggednessCm: 1.2,
   },
 };
@@ -109,7 +109,7 @@ export function traceBangs(
     const x = lerp(
       root[0],
       endX,
-      lerp(Math.sin((progress * Math.PI) / 2), progress ** 1.3, clamp(2 * sweep)),
+      lerp(Math.sin((progress * Math.PI) / 2), smoothstep(-0.15, 1.1, progress), clamp(sweep)),
     );
     const angleRad = lerp(startAngleRad, endAngleRad, progress);
     const radius = Math.sqrt(1 - x * x);

@@ -4,8 +4,9 @@ import type { Vector3 } from '../../../vision/headFrame';
 import { type Head, SKULL_CENTER_CM } from '../head';
 
 const EAR_TOP_HEIGHT_CM = 3.3;
-const FADE_HALF_WIDTH_CM = 2.8;
-const SHAVED_DENSITY = 0.14;
+const FADE_HALF_WIDTH_CM = 3.2;
+const SHAVED_DENSITY = 0.2;
+const MAX_SIDEBURN_LENGTH_CM = 1.1;
 /** The scalp shows through hair that is shorter than this. */
 const FULL_COVERAGE_LENGTH_CM = 1.3;
 
@@ -19,12 +20,21 @@ export function getTopWeight(direction: Vector3): number {
 function getFadeWeight(head: Head, { fadeHeightCm }: ClippedGroom, root: Vector3): number {
   if (fadeHeightCm === undefined) return 1;
   const heightCm = SKULL_CENTER_CM[1] + root[1] * head.skullRadiiCm[1] - EAR_TOP_HEIGHT_CM;
-  return smoothstep(fadeHeightCm - FADE_HALF_WIDTH_CM, fadeHeightCm + FADE_HALF_WIDTH_CM, heightCm);
+  return smoothstep(
+    fadeHeightCm - FADE_HALF_WIDTH_CM,
+    fadeHeightCm + 0.7 * FADE_HALF_WIDTH_CM,
+    heightCm,
+  );
 }
 
 export function getClippedLengthCm(head: Head, groom: ClippedGroom, root: Vector3): number {
+  const sideLengthCm = lerp(
+    Math.min(groom.sideLengthCm, MAX_SIDEBURN_LENGTH_CM),
+    groom.sideLengthCm,
+    smoothstep(-0.3, 0.3, root[1]),
+  );
   return (
-    lerp(groom.sideLengthCm, groom.topLengthCm, getTopWeight(root)) *
+    lerp(sideLengthCm, groom.topLengthCm, getTopWeight(root)) *
     lerp(0.15, 1, getFadeWeight(head, groom, root))
   );
 }

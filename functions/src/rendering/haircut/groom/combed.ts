@@ -14,6 +14,8 @@ const STRAY_WEIGHT = 0.45;
 const SEGMENT_COUNT = 12;
 /** The height of the hair on the sides, as a fraction of its length. */
 const SIDE_LIFT = 0.24;
+/** The fraction of its height that the end of long hair loses under its own weight. */
+const TIP_SETTLING = 0.7;
 const BROW_CLEARANCE_CM = 0.5;
 
 function getCombSide(head: Head, { partingCm }: CombedGroom, root: Vector3): number {
@@ -54,10 +56,17 @@ function traceCombedPath(
   variation: LockVariation,
 ): Path {
   const lengthCm = getClippedLengthCm(head, groom, root) * lerp(0.8, 1.1, variation.length);
-  const topHeightCm = groom.volumeCm + (groom.frontLiftCm ?? 0) * smoothstep(-0.1, 0.6, root[2]);
+  const topHeightCm =
+    groom.volumeCm +
+    (groom.frontLiftCm ?? 0) *
+      smoothstep(-0.1, 0.6, root[2]) *
+      smoothstep(0.9, 0.3, Math.abs(root[0]));
   const peakHeightCm =
-    lerp(SIDE_LIFT * Math.min(lengthCm, groom.sideLengthCm), topHeightCm, getTopWeight(root)) *
-    Math.exp(0.16 * variation.height);
+    lerp(
+      SIDE_LIFT * Math.min(lengthCm, groom.sideLengthCm),
+      topHeightCm,
+      getTopWeight(root) * (1 - 0.6 * root[0] ** 2),
+    ) * Math.exp(0.11 * variation.height);
   const side = getCombSide(head, groom, root);
   const stepCm = lengthCm / SEGMENT_COUNT;
   const direction: Vector3 = [...root];
@@ -69,9 +78,11 @@ function traceCombedPath(
       0.4,
       smoothstep(0, 0.45, Math.min(root[1], 0.85) - direction[1]) * getTopWeight(root),
     );
+    const tipSettling =
+      1 - TIP_SETTLING * smoothstep(0.55, 1, index / SEGMENT_COUNT) * smoothstep(3, 9, lengthCm);
     const riseCm = clamp(
-      (peakHeightCm * settling - heightCm) *
-        (1 - Math.exp((-1.2 * stepCm) / Math.max(peakHeightCm, 0.35 * lengthCm))),
+      (peakHeightCm * settling * tipSettling - heightCm) *
+        (1 - Math.exp((-1.5 * stepCm) / Math.max(peakHeightCm, 0.35 * lengthCm))),
       -0.9 * stepCm,
       0.95 * stepCm,
     );

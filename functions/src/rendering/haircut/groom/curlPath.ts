@@ -2,9 +2,10 @@ import { vec3 } from 'gl-matrix';
 import { smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
 import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { movePoint } from '../../movePoint';
 import { SKULL_CENTER_CM } from '../head';
 import type { Curl } from '../textures';
-import { getTangent, movePoint, type Path } from './path';
+import { getTangent, type Path } from './path';
 
 export interface CurlVariation {
   phaseRad: number;

@@ -2,6 +2,7 @@ import { vec3 } from 'gl-matrix';
 import type { DrapedGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { movePoint } from '../../movePoint';
 import {
   createDirection,
   getScalpPosition,
@@ -12,18 +13,20 @@ import {
 } from '../head';
 import { isBangsRoot, traceBangs } from './bangs';
 import { getPartingDensity, getPartingSide } from './parting';
-import { type LockVariation, movePoint, type Path, type PathGenerator } from './path';
+import type { LockVariation, Path, PathGenerator } from './path';
 
 /** The length of hair between the parting and the widest level of the skull. */
 export const CROWN_ARC_CM = 14.5;
 const ARC_SEGMENT_COUNT = 16;
 const FALL_STEP_CM = 0.8;
 /** The foremost hair hangs this far inside the skull's half width. */
-const FACE_OVERLAP_CM = 0.7;
+const FACE_OVERLAP_CM = 0.95;
 const FRONT_HAIRLINE_POLAR_RAD = 0.8;
-const ROOT_RISE_CM = 1.7;
+/** The distance over which hair rises to its layer. Crown hair rises sooner and hides the parting's groove. */
+const ROOT_RISE_CM = { front: 3.4, crown: 1.6 };
+const DEFAULT_FLARE_CM = 0.7;
 const NECK_TUCK_CM = 2.2;
-const SHOULDER_CLEARANCE_CM = 2.5;
+const SHOULDER_CLEARANCE_CM = { front: 3, back: 5 };
 const END_BEND_LENGTH_CM = 6.5;
 const MIN_FALL_CM = 1.5;
 
@@ -39,8 +42,8 @@ function getFallAzimuthRad(head: Head, root: Vector3, heightCm: number): number 
   const depthFraction = clamp(
     (Math.acos(root[2]) - FRONT_HAIRLINE_POLAR_RAD) / (Math.PI - FRONT_HAIRLINE_POLAR_RAD),
   );
-  const combedAzimuthRad = lerp(minAzimuthRad, Math.PI, depthFraction);
-  const straightFall = Math.max(smoothstep(0.6, 0.1, root[1]), smoothstep(-0.2, -0.6, root[2]));
+  const combedAzimuthRad = lerp(minAzimuthRad, Math.PI, depthFraction ** 1.25);
+  const straightFall = Math.max(smoothstep(0.6, 0.1, root[1]), smoothstep(0.12, -0.3, root[2]));
   return Math.max(
     minAzimuthRad,
     lerp(combedAzimuthRad, Math.abs(Math.atan2(root[0], root[2])), straightFall),
@@ -56,6 +59,7 @@ function traceArc(head: Head, root: Vector3, fallAzimuthRad: number, heightCm: n
     createVector(),
     vec3.copy(createVector(), root),
   ];
+  const riseCm = lerp(ROOT_RISE_CM.front, ROOT_RISE_CM.crown, smoothstep(0.2, -0.1, root[2]));
   const path: Path = [];
   for (let index = 0, distanceCm = 0; index <= ARC_SEGMENT_COUNT; index++) {
     const progress = (index / ARC_SEGMENT_COUNT) ** 1.3;
@@ -68,26 +72,33 @@ function traceArc(head: Head, root: Vector3, fallAzimuthRad: number, heightCm: n
     vec3.normalize(direction, direction);
     distanceCm += vec3.distance(direction, previous) * head.skullRadiiCm[1];
     vec3.copy(previous, direction);
-    path.push(
-      getScalpPosition(head, direction, heightCm * (1 - Math.exp(-distanceCm / ROOT_RISE_CM))),
-    );
+    path.push(getScalpPosition(head, direction, heightCm * (1 - Math.exp(-distanceCm / riseCm))));
   }
   return path;
+}
+
+/** Returns 1 if the hair from `root` falls in front of the shoulders, or -1 if it falls behind them. */
+function getShoulderSide(head: Head, groom: DrapedGroom, root: Vector3): number {
+  const azimuthRad =
+    getPartingSide(head, groom.partingCm, root) * getFallAzimuthRad(head, root, groom.volumeCm);
+  const start = getScalpPosition(head, createDirection(azimuthRad, 0));
+  return Math.sign(
+    vec3.dot(vec3.subtract(start, start, NECK_CENTER_CM), getViewAxis(head.frame, 2)),
+  );
 }
 
 function traceFall(
   head: Head,
   groom: DrapedGroom,
+  root: Vector3,
   start: Vector3,
-  layer: number,
   lengthCm: number,
 ): Path {
-  const { flareCm = 0, endBendCm = 0 } = groom;
+  const layer = getLayer(root);
+  const { flareCm = DEFAULT_FLARE_CM, endBendCm = 0 } = groom;
   const [up, toCamera] = [getViewAxis(head.frame, 1), getViewAxis(head.frame, 2)];
   const outward = createDirection(Math.atan2(start[0], start[2] - SKULL_CENTER_CM[2]), 0);
-  const shoulderSide = Math.sign(
-    vec3.dot(vec3.subtract(createVector(), start, NECK_CENTER_CM), toCamera),
-  );
+  const shoulderSide = getShoulderSide(head, groom, root);
   // On the raised side of a tilted head, hair lies along the cheek before it hangs free.
   const cheekSupport = clamp(8 * up[0] * Math.sign(start[0]));
   const stepCount = Math.ceil(lengthCm / FALL_STEP_CM);
@@ -113,7 +124,8 @@ function traceFall(
       point,
       point,
       toCamera,
-      shoulderSide * SHOULDER_CLEARANCE_CM * smoothstep(10, 28, distanceCm),
+      (shoulderSide > 0 ? SHOULDER_CLEARANCE_CM.front : -SHOULDER_CLEARANCE_CM.back) *
+        smoothstep(3, 20, distanceCm),
     );
     path.push(point);
   }
@@ -128,7 +140,7 @@ export function traceDrapedPath(
 ): Path {
   const { lengthCm, volumeCm, partingCm, layeringCm = 0, frontExtraCm = 0 } = groom;
   const layer = getLayer(root);
-  const heightCm = volumeCm * lerp(0.2, 1, layer ** 1.5) * Math.exp(0.14 * variation.height);
+  const heightCm = volumeCm * lerp(0.2, 1, layer ** 1.5) * Math.exp(0.11 * variation.height);
   const azimuthRad = getFallAzimuthRad(head, root, heightCm);
   const arc = traceArc(head, root, getPartingSide(head, partingCm, root) * azimuthRad, heightCm);
   const fallStart = arc[arc.length - 1];
@@ -138,7 +150,7 @@ export function traceDrapedPath(
     frontExtraCm * smoothstep(1.9, 0.8, azimuthRad) -
     layeringCm * layer * variation.length;
   const fallLengthCm = Math.max(MIN_FALL_CM, cutLineCm - (SKULL_CENTER_CM[1] - fallStart[1]));
-  const path = [...arc, ...traceFall(head, groom, fallStart, layer, fallLengthCm)];
+  const path = [...arc, ...traceFall(head, groom, root, fallStart, fallLengthCm)];
   path.forEach((point, index) =>
     vec3.scaleAndAdd(point, point, variation.strayCm, index / (2 * ARC_SEGMENT_COUNT)),
   );
@@ -148,7 +160,11 @@ export function traceDrapedPath(
 export function createDrapedGenerator(head: Head, groom: DrapedGroom): PathGenerator {
   return {
     getSection: root =>
-      `${isBangsRoot(head, groom, root) ? 'bangs' : 'lengths'} ${getPartingSide(head, groom.partingCm, root)}`,
+      [
+        isBangsRoot(head, groom, root),
+        getPartingSide(head, groom.partingCm, root),
+        getShoulderSide(head, groom, root),
+      ].join(),
     tracePath: (root, variation) =>
       groom.bangs && isBangsRoot(head, groom, root)
         ? traceBangs(head, groom, groom.bangs, root, variation)

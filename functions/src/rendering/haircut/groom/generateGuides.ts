@@ -1,9 +1,9 @@
 import { groupBy, maxBy, range } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
-import { smoothstep } from '../../../imaging/math';
+import { lerp, smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
 import { createVector, type Vector3 } from '../../../vision/headFrame';
-import { createDirection, getHairlineDistanceCm, type Head } from '../head';
+import { createDirection, getHairlineDistanceCm, HAIRLINE_FEATHER_CM, type Head } from '../head';
 import type { Texture } from '../textures';
 import { createCurlVariation, curlPath, type CurlVariation } from './curlPath';
 import {
@@ -23,7 +23,7 @@ const STEPS_PER_CURL = 8;
 const MIN_STEP_CM = 0.13;
 const BRAID_PLY_COUNT = 3;
 /** Standard deviations of the log brightness, and of the highlight's position. */
-const TONE_SIGMA = { lock: 0.16, guide: 0.17 };
+const TONE_SIGMA = { lock: 0.26, guide: 0.24 };
 const HIGHLIGHT_SHIFT_SIGMA = 0.05;
 
 /** The center line of a bundle of strands. */
@@ -60,7 +60,7 @@ function sampleRoots(head: Head, count: number, random: Random): Vector3[] {
         Math.asin(1 - (2 * index + 1) / sphereCount) + random.normal(jitterRad),
       ),
     )
-    .filter(root => getHairlineDistanceCm(head, root) > 0);
+    .filter(root => getHairlineDistanceCm(head, root) > HAIRLINE_FEATHER_CM[0]);
 }
 
 function traceEvenPath(
@@ -112,7 +112,7 @@ function clumpPath(path: Path, lockPath: Path, clumping: number): void {
 }
 
 function createGuide(
-  { texture, generator, random }: GuideInput,
+  { head, texture, generator, random }: GuideInput,
   lock: Lock,
   root: Vector3,
   path: Path,
@@ -124,7 +124,10 @@ function createGuide(
       curl && curlVariation
         ? curlPath(path, curl, curlVariation, plyCount === BRAID_PLY_COUNT)
         : path,
-    density: plyCount ? 1 : generator.getDensity(root),
+    density: plyCount
+      ? 1
+      : generator.getDensity(root) *
+        lerp(0.2, 1, smoothstep(...HAIRLINE_FEATHER_CM, getHairlineDistanceCm(head, root))),
     logTone: lock.logTone + random.normal(TONE_SIGMA.guide),
     highlightShift: lock.highlightShift + random.normal(HIGHLIGHT_SHIFT_SIGMA),
   };

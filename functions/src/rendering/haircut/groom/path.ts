@@ -23,13 +23,6 @@ export interface PathGenerator {
   getDensity(root: Vector3): number;
 }
 
-/** Returns `point + direction * distance`. */
-export function movePoint(point: Vector3, direction: Vector3, distance: number): Vector3 {
-  const result = createVector();
-  vec3.scaleAndAdd(result, point, direction, distance);
-  return result;
-}
-
 /** Returns points at equal distances along `path`, at most `maxStepCm` apart, including both ends. */
 export function resamplePath(path: Path, maxStepCm: number): Path {
   const distancesCm = [0];

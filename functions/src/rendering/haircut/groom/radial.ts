@@ -3,11 +3,12 @@ import { vec3 } from 'gl-matrix';
 import type { RadialGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { movePoint } from '../../movePoint';
 import { getHairlineDistanceCm, getScalpPosition, type Head } from '../head';
 import { getClippedDensity, getClippedLengthCm, getTopWeight } from './clipping';
-import { type LockVariation, movePoint, type Path, type PathGenerator } from './path';
+import type { LockVariation, Path, PathGenerator } from './path';
 
-const SEGMENT_COUNT = 6;
+const SEGMENT_COUNT = 10;
 /** The length at the hairline as a fraction of the full length, which rounds the outline's edge. */
 const HAIRLINE_LENGTH_SCALE = 0.55;
 const FULL_STRAY_LENGTH_CM = 4;
@@ -28,13 +29,19 @@ function traceRadialPath(
   const levelingCm = uprightness * clamp(root[1] - 0.75) * head.skullRadiiCm[1];
   const lengthCm =
     (getClippedLengthCm(head, groom, root) * edgeScale - levelingCm) *
-    lerp(0.9, 1.05, variation.length);
+    lerp(0.85, 0.97, variation.length);
   const direction = createVector();
   vec3.normalize(
     direction,
     vec3.lerp(direction, root, [0, 1, 0], uprightness * Math.sqrt(getTopWeight(root))),
   );
   const start = getScalpPosition(head, root);
+  // The stray is mostly sideways, which keeps the outline round.
+  const strayCm = movePoint(
+    variation.strayCm,
+    direction,
+    -0.8 * vec3.dot(variation.strayCm, direction),
+  );
   return range(SEGMENT_COUNT + 1).map(index => {
     const progress = index / SEGMENT_COUNT;
     const point = movePoint(start, direction, lengthCm * progress);
@@ -42,8 +49,8 @@ function traceRadialPath(
     // Without a bend at the tips, radial hair looks like fur.
     return movePoint(
       point,
-      variation.strayCm,
-      clamp(lengthCm / FULL_STRAY_LENGTH_CM) * (1 - 0.6 * uprightness) * progress ** 3,
+      strayCm,
+      clamp(lengthCm / FULL_STRAY_LENGTH_CM) * (1 - 0.6 * uprightness) * 1.5 * progress ** 7,
     );
   });
 }

@@ -1,21 +1,23 @@
 import { median, quantile } from 'simple-statistics';
+import { blurPlane } from '../../../imaging/blur';
 import { getDistance } from '../../../imaging/geometry';
 import { computePlane, type Plane } from '../../../imaging/image';
-import { clamp } from '../../../imaging/math';
+import { clamp, lerp, smoothstep } from '../../../imaging/math';
+import { smoothstepPlane } from '../../../imaging/planeArithmetic';
 import { fillPushPull } from '../../../imaging/pushPull';
-import { blurPlane } from '../../../imaging/blur';
 import { LANDMARK } from '../../../vision/faceLandmarks';
 import { projectToImage } from '../../../vision/headFrame';
 import type { Subject } from '../../subject';
 
-const NECK_TO_JAW_WIDTH = 0.88;
+const NECK_TO_JAW_WIDTH = 0.82;
 /** The shoulder line passes its base height at this distance from the center of the neck. */
 const SHOULDER_START_CM = 6;
 const SHOULDER_SLOPE = 0.36;
-const SHOULDER_JOINT_CM = 16;
+const SHOULDER_JOINT_CM = 17;
 const MAX_BASE_BELOW_JAW_CM = 5;
 const FITTED_SHOULDER_WIDTH_CM = 4;
-const TRAPEZIUS_RISE_CM = 2.2;
+const TRAPEZIUS_RISE_CM = 1.3;
+const OUTLINE_SIGMA_CM = 0.65;
 
 /** The body as it continues under the hair. */
 export interface BodyShape {
@@ -58,7 +60,7 @@ function fitShoulderBaseRow(
     (masks.background.data[(y - 3) * width + x] > 0.5 ? visibleRows : limitRows).push(baseRow);
   }
   // A shoulder under hair lies at least as high as the body that shows below that hair.
-  const limitRow = quantile(limitRows, 0.1);
+  const limitRow = Math.max(jawY + pixelsPerCm, quantile(limitRows, 0.15));
   if (visibleRows.length < pixelsPerCm) return Math.min(limitRow, limitRows[0]);
   return Math.min(limitRow, median(visibleRows.slice(0, FITTED_SHOULDER_WIDTH_CM * pixelsPerCm)));
 }
@@ -79,8 +81,14 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
     y > frame.origin.y ? clamp(neckRadiusCm * pixelsPerCm - Math.abs(x - neck.x) + 0.5) : 0;
 
   const mask = computePlane(nearHair, (index, x, y) => {
-    const visible = masks.clothes.data[index] + masks.bodySkin.data[index];
-    if (nearHair.data[index] === 0) return clamp(visible);
+    const behindFace = masks.faceSkin.data[index] * (1 - getNeckCoverage(x, y));
+    const visible =
+      1 -
+      masks.background.data[index] -
+      masks.hair.data[index] -
+      behindFace -
+      (y < neck.y ? masks.accessories.data[index] : 0);
+    if (nearHair.data[index] === 0) return smoothstep(0.2, 0.8, visible);
     const offsetCm = Math.abs(x - neck.x) / pixelsPerCm;
     const outlineCm =
       getShoulderDropCm(offsetCm) -
@@ -89,7 +97,10 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
       getNeckCoverage(x, y),
       clamp((getDepthBelowBaseCm(x, y) - outlineCm) * pixelsPerCm + 0.5),
     );
-    return clamp(visible + prior * nearHair.data[index]);
+    return clamp(
+      smoothstep(0.2, 0.8, visible) +
+        prior * nearHair.data[index] * smoothstep(0.95, 0.6, masks.background.data[index]),
+    );
   });
 
   const hiddenNeck = computePlane(mask, (index, x, y) =>
@@ -102,8 +113,11 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
     mask,
     index => 1 - masks.clothes.data[index] / (known.data[index] + 1e-4),
   );
+  const smoothedMask = smoothstepPlane(0.4, 0.6, blurPlane(mask, OUTLINE_SIGMA_CM * pixelsPerCm));
   return {
-    mask: blurPlane(mask, 0.12 * pixelsPerCm),
-    skinLabel: blurPlane(fillPushPull([knownLabel], known)[0], 0.2 * pixelsPerCm),
+    mask: computePlane(mask, index =>
+      lerp(mask.data[index], smoothedMask.data[index], nearHair.data[index]),
+    ),
+    skinLabel: blurPlane(fillPushPull([knownLabel], known)[0], OUTLINE_SIGMA_CM * pixelsPerCm),
   };
 }

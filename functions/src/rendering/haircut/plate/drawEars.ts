@@ -1,16 +1,26 @@
-import { meanBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { computeRgb, getPixel, getTrimmedMeanColor, type Rgb } from '../../../imaging/color';
 import { smoothClosedCurve } from '../../../imaging/curves';
 import { getDistance, type Point } from '../../../imaging/geometry';
 import { type Plane, type RgbImage, samplePlane } from '../../../imaging/image';
-import { sampleMaskIndices } from '../../../imaging/planeArithmetic';
+import { lerp, smoothstep } from '../../../imaging/math';
 import { paintPolygons } from '../../../imaging/paint';
+import { sampleMaskIndices } from '../../../imaging/planeArithmetic';
 import { LANDMARK } from '../../../vision/faceLandmarks';
+import { getLandmarks, type Landmark } from '../../../vision/faceMesh';
 import { convertToHeadSpace, projectToImage } from '../../../vision/headFrame';
 import type { Subject } from '../../subject';
+import { rasterizeFaceShape } from './layout';
 
-/** An ear is drawn if hair hides more than this fraction of its outline. */
-const MIN_HIDDEN_FRACTION = 0.5;
+/** The extent of the outlines below. */
+const TEMPLATE_CM = { width: 1.7, bottom: -2.85, top: 3.15 };
+const SEARCH_STEP_CM = 0.2;
+const SEARCH_POINTS = range(2, 15).flatMap(column =>
+  range(-20, 23).map(row => ({ outwardCm: column * SEARCH_STEP_CM, upCm: row * SEARCH_STEP_CM })),
+);
+const MIN_VISIBLE_AREA_CM2 = 2;
+const MIN_EAR_HEIGHT_CM = 5.4;
+const HIDDEN_EAR_WIDTH_CM = 1.35;
 /** The ear slants backward by this distance for each centimeter that it stands out. */
 const BACKWARD_SLANT = 1.3;
 const CHEEK_SAMPLE_RADIUS_CM = 4;
@@ -101,37 +111,66 @@ function getCheekColor({ image, masks, frame }: Subject, cheekEdge: Point): Rgb 
   );
 }
 
-/** Draws each ear that hair hides in the photo, in the color of its cheek. */
-export function drawHiddenEars(canvas: RgbImage, subject: Subject, headShape: Plane): void {
+/** Maps centimeters outward from and above the edge of a cheek to image pixels. */
+function projectEarPoint(
+  { frame }: Subject,
+  cheekEdge: Landmark,
+  outwardCm: number,
+  upCm: number,
+): Point {
+  const [x, y, z] = convertToHeadSpace(frame, cheekEdge);
+  return projectToImage(frame, [
+    x + Math.sign(x) * outwardCm,
+    y + upCm,
+    z - BACKWARD_SLANT * outwardCm,
+  ]);
+}
+
+/** Returns the extent of the ear: that of its visible part, completed to a plausible size. */
+function measureEar(subject: Subject, cheekEdge: Landmark): typeof TEMPLATE_CM {
+  const visiblePoints = SEARCH_POINTS.filter(({ outwardCm, upCm }) => {
+    const { x, y } = projectEarPoint(subject, cheekEdge, outwardCm, upCm);
+    return samplePlane(subject.masks.faceSkin, x, y) > 0.5;
+  });
+  if (visiblePoints.length * SEARCH_STEP_CM ** 2 < MIN_VISIBLE_AREA_CM2)
+    return { ...TEMPLATE_CM, width: HIDDEN_EAR_WIDTH_CM };
+  const heightsCm = visiblePoints.map(point => point.upCm);
+  const bottom = Math.min(...heightsCm, TEMPLATE_CM.top - MIN_EAR_HEIGHT_CM);
+  return {
+    width: Math.max(...visiblePoints.map(point => point.outwardCm)) + SEARCH_STEP_CM / 2,
+    bottom,
+    top: Math.max(...heightsCm, bottom + MIN_EAR_HEIGHT_CM),
+  };
+}
+
+/** Draws the parts of the ears that hair hides in the photo, in the color of each cheek. */
+export function drawHiddenEars(canvas: RgbImage, subject: Subject, filled: Plane): void {
   const { face, frame, masks } = subject;
-  for (const cheekEdge of [
-    face.landmarks[LANDMARK.leftCheekEdge],
-    face.landmarks[LANDMARK.rightCheekEdge],
-  ]) {
-    const [edgeX, edgeY, edgeZ] = convertToHeadSpace(frame, cheekEdge);
-    const projectOutline = ({ outline }: EarShape): Point[] =>
-      smoothClosedCurve(
-        outline.map(([outward, up]) =>
-          projectToImage(frame, [
-            edgeX + Math.sign(edgeX) * outward,
-            edgeY + up,
-            edgeZ - BACKWARD_SLANT * outward,
-          ]),
-        ),
-      );
-    const hiddenFraction = meanBy(projectOutline(EAR_SHAPES[2]), ({ x, y }) =>
-      samplePlane(masks.hair, x, y),
-    );
-    if (hiddenFraction < MIN_HIDDEN_FRACTION) continue;
+  const faceShape = rasterizeFaceShape(subject);
+  const getOpacity = (index: number): number =>
+    Math.min(1, 2 * filled.data[index]) *
+    (1 - faceShape.data[index]) *
+    smoothstep(0.9, 0.5, masks.background.data[index]);
+  for (const cheekEdge of getLandmarks(face, [LANDMARK.leftCheekEdge, LANDMARK.rightCheekEdge])) {
+    const { width, bottom, top } = measureEar(subject, cheekEdge);
     const cheekColor = getCheekColor(subject, cheekEdge);
-    for (const shape of EAR_SHAPES) {
-      const color = computeRgb(channel => cheekColor[channel] * shape.gains[channel]);
+    for (const { outline, gains, featherCm } of EAR_SHAPES) {
+      const polygon = outline.map(([outwardCm, upCm]) => {
+        const heightFraction = (upCm - TEMPLATE_CM.bottom) / (TEMPLATE_CM.top - TEMPLATE_CM.bottom);
+        return projectEarPoint(
+          subject,
+          cheekEdge,
+          (outwardCm * width) / TEMPLATE_CM.width,
+          lerp(bottom, top, heightFraction),
+        );
+      });
+      const color = computeRgb(channel => cheekColor[channel] * gains[channel]);
       paintPolygons(
         canvas,
-        [projectOutline(shape)],
+        [smoothClosedCurve(polygon)],
         color,
-        shape.featherCm * frame.pixelsPerCm,
-        index => 1 - headShape.data[index],
+        featherCm * frame.pixelsPerCm,
+        getOpacity,
       );
     }
   }

@@ -1,18 +1,26 @@
 import { drawOverlay } from '../../../imaging/blend';
+import { blurPlane } from '../../../imaging/blur';
 import { computePlane, type Plane, type RgbImage } from '../../../imaging/image';
 import { extrapolateColor, inpaintImage } from '../../../imaging/inpaint';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import { getDistanceToMask } from '../../../imaging/morphology';
-import { invertMask, smoothstepPlane, sumPlane } from '../../../imaging/planeArithmetic';
+import { dilateMask, getDistanceToMask } from '../../../imaging/morphology';
+import {
+  invertMask,
+  multiplyPlanes,
+  smoothstepPlane,
+  sumPlane,
+  thresholdPlane,
+} from '../../../imaging/planeArithmetic';
 import { extrapolateLocalMean } from '../../../imaging/pushPull';
 import { resizeImage, resizePlane } from '../../../imaging/resample';
 import type { PlateInput } from './PlateInput';
 
 /** Stray hairs reach beyond the hair mask. A plain background can be replaced farther out unnoticed. */
-const MARGIN_CM = { plain: 3.2, busy: 1 };
-const FEATHER_CM = 0.6;
+const MARGIN_CM = { plain: 4, busy: 1 };
+const FEATHER_FRACTION = 0.6;
 /** The mean color step between neighboring reduced pixels, in 8-bit levels, from plain to busy. */
 const BUSY_STEP_RANGE = [1.2, 2.4] as const;
+const PLAIN_TOLERANCE_LEVELS = 5;
 const MIN_BUSY_AREA_CM2 = 3;
 
 /** Returns, from 0 to 1, how much structure the background has beyond the reach of stray hairs. */
@@ -39,9 +47,46 @@ function measureBusyness({ reduced, layout }: PlateInput, background: Plane): Pl
   );
 }
 
+/** A robust local mean: a second pass ignores the pixels that differ from the first, such as stray hairs. */
+function estimatePlainBackground({ reduced, layout }: PlateInput, background: Plane): RgbImage {
+  const { image, frame } = reduced;
+  const source = multiplyPlanes(background, smoothstepPlane(0.9, 1.8, layout.removalDistanceCm));
+  const estimate = extrapolateColor(image, source, 2.5 * frame.pixelsPerCm);
+  const inliers = computePlane(source, index => {
+    const difference = Math.abs(image.data[index * 3 + 1] - estimate.data[index * 3 + 1]);
+    return (
+      source.data[index] *
+      smoothstep(2 * PLAIN_TOLERANCE_LEVELS, PLAIN_TOLERANCE_LEVELS, difference)
+    );
+  });
+  return extrapolateColor(image, inliers, 0.9 * frame.pixelsPerCm);
+}
+
+/** Inpaints the busy parts of `hole` that remain visible beside the head and its new hair. */
+function drawStructure(
+  fill: RgbImage,
+  { subject, reduced, layout, exposed, random }: PlateInput,
+  { background, busyness, hole }: Record<'background' | 'busyness' | 'hole', Plane>,
+): void {
+  const { pixelsPerCm } = reduced.frame;
+  const outside = invertMask(layout.silhouette);
+  const busyHole = multiplyPlanes(hole, exposed, busyness);
+  if (sumPlane(multiplyPlanes(busyHole, outside)) < MIN_BUSY_AREA_CM2 * pixelsPerCm ** 2) return;
+  const target = multiplyPlanes(busyHole, dilateMask(outside, 0.6 * pixelsPerCm));
+  const source = multiplyPlanes(
+    background,
+    thresholdPlane(layout.removalDistanceCm, MARGIN_CM.busy),
+  );
+  drawOverlay(
+    fill,
+    inpaintImage(subject.image, target, source, random),
+    resizePlane(busyness, fill),
+  );
+}
+
 /** Draws background over the old hair. Returns the mask of the changed pixels. */
 export function fillBackground(canvas: RgbImage, input: PlateInput): Plane {
-  const { subject, reduced, layout, exposed, random } = input;
+  const { reduced, layout } = input;
   const {
     masks,
     frame: { pixelsPerCm },
@@ -53,43 +98,29 @@ export function fillBackground(canvas: RgbImage, input: PlateInput): Plane {
   );
   const busyness = measureBusyness(input, background);
   const hole = computePlane(background, index => {
-    const marginCm = lerp(MARGIN_CM.plain, MARGIN_CM.busy, busyness.data[index]);
-    return smoothstep(marginCm + FEATHER_CM, marginCm, layout.removalDistanceCm.data[index]);
+    const marginCm = lerp(MARGIN_CM.plain, MARGIN_CM.busy, clamp(2 * busyness.data[index]));
+    return smoothstep(
+      marginCm * (1 + FEATHER_FRACTION),
+      marginCm,
+      layout.removalDistanceCm.data[index],
+    );
   });
-  const source = computePlane(hole, index => (hole.data[index] < 1 ? background.data[index] : 0));
-  const visibleHole = computePlane(hole, index => hole.data[index] * exposed.data[index]);
-  const busyAreaCm2 =
-    sumPlane(
-      computePlane(
-        hole,
-        index =>
-          visibleHole.data[index] * busyness.data[index] * (1 - layout.silhouette.data[index]),
-      ),
-    ) /
-    pixelsPerCm ** 2;
-  const outsideDistance = getDistanceToMask(invertMask(layout.silhouette));
-  const fill =
-    busyAreaCm2 > MIN_BUSY_AREA_CM2
-      ? inpaintImage(
-          subject.image,
-          computePlane(hole, index =>
-            outsideDistance.data[index] < 0.6 * pixelsPerCm ? visibleHole.data[index] : 0,
-          ),
-          source,
-          random,
-        )
-      : resizeImage(extrapolateColor(reduced.image, source, 0.5 * pixelsPerCm), canvas);
+  const fill = resizeImage(estimatePlainBackground(input, background), canvas);
+  drawStructure(fill, input, { background, busyness, hole });
 
-  const kept = computePlane(hole, index =>
-    Math.min(
-      layout.silhouette.data[index],
-      clamp(layout.keptHead.data[index] + masks.clothes.data[index] + masks.bodySkin.data[index]),
-    ),
-  );
   // Next to hair the kept parts lose their edge pixels, which contain hair; elsewhere they keep them.
+  const kept = computePlane(hole, index => {
+    const parts =
+      layout.headShape.data[index] +
+      layout.keptHead.data[index] +
+      masks.clothes.data[index] +
+      masks.bodySkin.data[index];
+    return Math.min(layout.silhouette.data[index], parts);
+  });
+  const softKept = blurPlane(kept, 0.15 * pixelsPerCm);
   const reducedAlpha = computePlane(hole, index => {
-    const threshold = lerp(0.75, 0.15, smoothstep(0.3, 0.8, layout.removalDistanceCm.data[index]));
-    return hole.data[index] * smoothstep(threshold + 0.2, threshold - 0.15, kept.data[index]);
+    const threshold = lerp(0.78, 0.2, smoothstep(0.25, 0.7, layout.removalDistanceCm.data[index]));
+    return hole.data[index] * smoothstep(threshold + 0.15, threshold - 0.15, softKept.data[index]);
   });
   const alpha = resizePlane(reducedAlpha, canvas);
   drawOverlay(canvas, fill, alpha);

@@ -1,4 +1,4 @@
-import { drawOverlay, scaleBrightness } from '../../../imaging/blend';
+import { drawOverlay } from '../../../imaging/blend';
 import { blurPlane } from '../../../imaging/blur';
 import { computePlane, type RgbImage } from '../../../imaging/image';
 import { extrapolateColor, inpaintImage } from '../../../imaging/inpaint';
@@ -6,31 +6,32 @@ import { smoothstep } from '../../../imaging/math';
 import { dilateMask } from '../../../imaging/morphology';
 import { multiplyPlanes, smoothstepPlane, sumPlane } from '../../../imaging/planeArithmetic';
 import { resizeImage, resizePlane } from '../../../imaging/resample';
+import { extendSkin } from './extendSkin';
 import type { PlateInput } from './PlateInput';
 
 /** Hair's thin ends and its shadow reach this far onto the body. */
-const MARGIN_CM = { skin: 0.35, clothes: 0.8 };
+const MARGIN_CM = { skin: 0.2, clothes: 0.8 };
 const FEATHER_CM = 0.6;
 const MIN_TEXTURED_AREA_CM2 = 12;
-const NECK_EDGE_SHADE = 0.45;
+const NECK_EDGE_SHADE = 0.4;
+const JAW_SHADE = 0.25;
 
 /** Draws neck and clothes over the old hair. */
-export function fillBody(
-  canvas: RgbImage,
-  { subject, reduced, layout, exposed, random }: PlateInput,
-): void {
+export function fillBody(canvas: RgbImage, input: PlateInput): void {
+  const { subject, reduced, layout, exposed, random } = input;
   const {
     image,
     masks,
     frame: { pixelsPerCm },
   } = reduced;
   const { body, keptHead, removalDistanceCm } = layout;
-  const isSkin = smoothstepPlane(0.48, 0.58, body.skinLabel);
+  const isSkin = smoothstepPlane(0.5, 0.55, body.skinLabel);
   const hole = computePlane(isSkin, index => {
     const marginCm = isSkin.data[index] > 0.5 ? MARGIN_CM.skin : MARGIN_CM.clothes;
     return (
       smoothstep(marginCm + FEATHER_CM, marginCm, removalDistanceCm.data[index]) *
-      smoothstep(0.85, 0.4, keptHead.data[index])
+      smoothstep(1, 0.7, keptHead.data[index]) *
+      (1 - layout.headShape.data[index] ** 4)
     );
   });
 
@@ -52,20 +53,21 @@ export function fillBody(
         )
       : resizeImage(extrapolateColor(image, clothesSource, 0.4 * pixelsPerCm), canvas);
 
-  // Face skin has a negligible weight: it decides only when the neck is entirely hidden.
-  const skinSource = computePlane(
-    hole,
-    index =>
-      (1 - hole.data[index]) *
-      (smoothstep(0.8, 1, masks.bodySkin.data[index]) + 1e-4 * masks.faceSkin.data[index]),
-  );
-  const skin = extrapolateColor(image, skinSource, 0.5 * pixelsPerCm);
+  const nearJaw = blurPlane(layout.headShape, 0.9 * pixelsPerCm);
   const interior = blurPlane(layout.silhouette, 0.9 * pixelsPerCm);
-  scaleBrightness(
-    skin,
-    computePlane(hole, index => 1 - NECK_EDGE_SHADE * (1 - interior.data[index])),
-  );
-  drawOverlay(fill, resizeImage(skin, canvas), resizePlane(isSkin, canvas));
+  const skin = extendSkin(canvas, input, {
+    // Face skin has a negligible weight: it decides only when the neck is entirely hidden.
+    samples: computePlane(
+      hole,
+      index => smoothstep(0.7, 1, masks.bodySkin.data[index]) + 1e-4 * masks.faceSkin.data[index],
+    ),
+    corrected: masks.bodySkin,
+    shading: computePlane(
+      hole,
+      index => 1 - NECK_EDGE_SHADE * (1 - interior.data[index]) - JAW_SHADE * nearJaw.data[index],
+    ),
+  });
+  drawOverlay(fill, skin, resizePlane(isSkin, canvas));
   drawOverlay(
     canvas,
     fill,

@@ -1,29 +1,29 @@
-import { median } from 'simple-statistics';
-import { drawOverlay, scaleBrightness } from '../../../imaging/blend';
+import { drawOverlay } from '../../../imaging/blend';
 import { blurPlane } from '../../../imaging/blur';
-import { getLumaPlane } from '../../../imaging/color';
+import { getDistance } from '../../../imaging/geometry';
 import { computePlane, type Plane, type RgbImage } from '../../../imaging/image';
-import { extrapolateColor } from '../../../imaging/inpaint';
 import { lerp, smoothstep } from '../../../imaging/math';
 import { getDistanceToMask, rasterizePolygons } from '../../../imaging/morphology';
-import { multiplyPlanes, sampleMaskIndices } from '../../../imaging/planeArithmetic';
-import { resizeImage, resizePlane } from '../../../imaging/resample';
+import { multiplyPlanes, smoothstepPlane } from '../../../imaging/planeArithmetic';
+import { resizePlane } from '../../../imaging/resample';
 import {
   EYES,
-  FACE_OUTLINE,
   getBrowOutline,
   getEyeOutline,
+  LANDMARK,
   NOSE_AND_MOUTH,
 } from '../../../vision/faceLandmarks';
 import { getLandmarks } from '../../../vision/faceMesh';
 import type { Subject } from '../../subject';
+import { extendSkin } from './extendSkin';
+import { rasterizeFaceShape } from './layout';
 import type { PlateInput } from './PlateInput';
 
-/** Skin is replaced up to this far from hair. Bangs also leave a shadow on the forehead. */
-const MARGIN_CM = { hairline: 0.55, bangs: 1.5 };
-/** Skin darker than this fraction of the face's median luma is shadow, beard or a missed hair. */
-const MIN_RELATIVE_LUMA = 0.72;
-const EDGE_SHADE = 0.42;
+/** Skin is replaced up to this far from hair. Wisps of bangs reach farther than a hairline does. */
+const MARGIN_CM = { ear: 0.2, hairline: 0.6, bangs: 1.3 };
+const EDGE_SHADE = 0.36;
+/** A rebuilt forehead gets a soft highlight, without which it looks flat. */
+const FOREHEAD_HIGHLIGHT = { gain: 0.22, radiusCm: 6 };
 
 function getFeatureDistance({ image, face }: Subject, outlines: number[][]): Plane {
   return getDistanceToMask(
@@ -34,12 +34,23 @@ function getFeatureDistance({ image, face }: Subject, outlines: number[][]): Pla
   );
 }
 
-/** Draws skin over the old hair on the face and skull. Returns the mask of the changed pixels. */
-export function fillHead(
-  canvas: RgbImage,
-  { reduced, layout }: PlateInput,
-  headShape: Plane,
-): Plane {
+function getHeadShading({ reduced, layout }: PlateInput, bangs: Plane): Plane {
+  const { pixelsPerCm } = reduced.frame;
+  const interior = blurPlane(layout.headShape, 1.1 * pixelsPerCm);
+  const forehead = reduced.face.landmarks[LANDMARK.foreheadTop];
+  return computePlane(interior, (index, x, y) => {
+    const highlight =
+      bangs.data[index] === 0
+        ? 0
+        : bangs.data[index] *
+          smoothstep(FOREHEAD_HIGHLIGHT.radiusCm * pixelsPerCm, 0, getDistance(forehead, { x, y }));
+    return 1 - EDGE_SHADE * (1 - interior.data[index]) + FOREHEAD_HIGHLIGHT.gain * highlight;
+  });
+}
+
+/** Draws skin over the old hair on the face and skull. Returns the mask of the replaced pixels. */
+export function fillHead(canvas: RgbImage, input: PlateInput, headShape: Plane): Plane {
+  const { reduced, layout } = input;
   const {
     image,
     masks,
@@ -47,54 +58,52 @@ export function fillHead(
     frame: { pixelsPerCm },
   } = reduced;
   const featureDistance = getFeatureDistance(reduced, [...EYES.map(getEyeOutline), NOSE_AND_MOUTH]);
-  const browDistance = getFeatureDistance(reduced, EYES.map(getBrowOutline));
-  const bangs = blurPlane(
-    multiplyPlanes(masks.hair, rasterizePolygons(image, [getLandmarks(face, FACE_OUTLINE)])),
-    1.2 * pixelsPerCm,
+  const outsideFeatures = smoothstepPlane(0.3 * pixelsPerCm, 0.75 * pixelsPerCm, featureDistance);
+  const outsideBrows = smoothstepPlane(
+    0,
+    0.5 * pixelsPerCm,
+    getFeatureDistance(reduced, EYES.map(getBrowOutline)),
   );
-  const hole = computePlane(image, index => {
-    const marginCm = lerp(
+  const faceShape = rasterizeFaceShape(reduced);
+  const bangs = blurPlane(multiplyPlanes(masks.hair, faceShape), 1.2 * pixelsPerCm);
+  const eyeRow = face.landmarks[LANDMARK.noseBridge].y;
+
+  const hole = computePlane(image, (index, _, y) => {
+    const foreheadMarginCm = lerp(
       MARGIN_CM.hairline,
       MARGIN_CM.bangs,
       smoothstep(0.03, 0.15, bangs.data[index]),
     );
-    const nearHair = smoothstep(marginCm, 0.25 * marginCm, layout.removalDistanceCm.data[index]);
-    const visibleFeature = Math.max(
-      smoothstep(0.5 * pixelsPerCm, 0, browDistance.data[index]),
-      smoothstep(1.3 * pixelsPerCm, 0.5 * pixelsPerCm, featureDistance.data[index]),
+    const cheekMarginCm = lerp(MARGIN_CM.ear, MARGIN_CM.hairline, faceShape.data[index]);
+    const marginCm = lerp(
+      cheekMarginCm,
+      foreheadMarginCm,
+      smoothstep(eyeRow, eyeRow - 2 * pixelsPerCm, y),
     );
+    const visibleBrow =
+      (1 - outsideBrows.data[index]) * smoothstep(0.05, 0.45, layout.removalDistanceCm.data[index]);
     const protection = Math.max(
-      visibleFeature * smoothstep(0.5, 0.15, masks.hair.data[index]),
-      smoothstep(0.7 * pixelsPerCm, 0.35 * pixelsPerCm, featureDistance.data[index]),
+      visibleBrow,
+      1 - outsideFeatures.data[index],
       smoothstep(0.2, 0.6, masks.accessories.data[index]),
     );
-    return nearHair * (1 - protection);
+    return (
+      smoothstep(marginCm, 0.3 * marginCm, layout.removalDistanceCm.data[index]) * (1 - protection)
+    );
   });
 
-  const luma = getLumaPlane(image);
-  const medianLuma = median([
-    0.5,
-    ...sampleMaskIndices(masks.faceSkin, 500).map(index => luma.data[index]),
-  ]);
-  const source = computePlane(image, index => {
-    const isClear =
-      browDistance.data[index] > 0.4 * pixelsPerCm &&
-      featureDistance.data[index] > 1.2 * pixelsPerCm;
-    const brightness =
-      0.01 + smoothstep(MIN_RELATIVE_LUMA, MIN_RELATIVE_LUMA + 0.15, luma.data[index] / medianLuma);
-    return isClear
-      ? smoothstep(0.9, 0.4, hole.data[index]) *
-          smoothstep(0.85, 1, masks.faceSkin.data[index]) *
-          brightness
-      : 0;
+  const insideHead = smoothstepPlane(0.5, 0.9, blurPlane(layout.headShape, 0.3 * pixelsPerCm));
+  const skin = extendSkin(canvas, input, {
+    samples: multiplyPlanes(
+      smoothstepPlane(0.7, 1, masks.faceSkin),
+      outsideFeatures,
+      outsideBrows,
+      layout.headShape,
+    ),
+    corrected: multiplyPlanes(insideHead, smoothstepPlane(0, 0.6 * pixelsPerCm, featureDistance)),
+    shading: getHeadShading(input, bangs),
   });
-  const skin = extrapolateColor(image, source, 0.5 * pixelsPerCm);
-  const interior = blurPlane(resizePlane(headShape, image), 1.1 * pixelsPerCm);
-  scaleBrightness(
-    skin,
-    computePlane(image, index => 1 - EDGE_SHADE * (1 - interior.data[index])),
-  );
   const alpha = multiplyPlanes(resizePlane(hole, canvas), headShape);
-  drawOverlay(canvas, resizeImage(skin, canvas), alpha);
+  drawOverlay(canvas, skin, alpha);
   return alpha;
 }

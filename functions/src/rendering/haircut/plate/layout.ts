@@ -1,10 +1,12 @@
+import { blurPlane } from '../../../imaging/blur';
+import { smoothClosedCurve } from '../../../imaging/curves';
+import type { Point } from '../../../imaging/geometry';
 import { computePlane, createPlane, type Plane } from '../../../imaging/image';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { getDistanceToMask, rasterizePolygons } from '../../../imaging/morphology';
-import { smoothstepPlane } from '../../../imaging/planeArithmetic';
+import { multiplyPlanes, smoothstepPlane } from '../../../imaging/planeArithmetic';
 import { extrapolateLocalMean } from '../../../imaging/pushPull';
 import { resizePlane } from '../../../imaging/resample';
-import { smoothClosedCurve } from '../../../imaging/curves';
 import { FACE_OUTLINE } from '../../../vision/faceLandmarks';
 import { type Face, getLandmarks } from '../../../vision/faceMesh';
 import { projectToImage } from '../../../vision/headFrame';
@@ -20,6 +22,8 @@ const EAR_DEPTH_CM = -3.6;
 
 /** What is kept, removed and rebuilt. The planes have the size of the reduced subject. */
 export interface Layout {
+  /** The bald head without its ears. */
+  headShape: Plane;
   /** The face, ears, beard and glasses that stay. */
   keptHead: Plane;
   /** The distance to the nearest pixel that is removed. */
@@ -31,12 +35,21 @@ export interface Layout {
   depth: Plane;
 }
 
+function getFaceOutline(face: Face): Point[] {
+  return smoothClosedCurve(getLandmarks(face, FACE_OUTLINE));
+}
+
+export function rasterizeFaceShape({ image, face }: Subject): Plane {
+  return rasterizePolygons(image, [getFaceOutline(face)]);
+}
+
 /** Returns the mask of the bald head without its ears. */
-export function rasterizeHeadShape({ image, face }: Subject, head: Head): Plane {
-  return rasterizePolygons(image, [
-    getSkullOutline(head),
-    smoothClosedCurve(getLandmarks(face, FACE_OUTLINE)),
-  ]);
+export function rasterizeHeadShape({ image, face, masks }: Subject, head: Head): Plane {
+  const outlines = [getSkullOutline(head), getFaceOutline(face)];
+  return multiplyPlanes(
+    rasterizePolygons(image, outlines),
+    smoothstepPlane(0.6, 0.3, masks.background),
+  );
 }
 
 function interpolateFaceDepth(face: Face, head: Head, size: Plane): Plane {
@@ -113,11 +126,12 @@ export function createLayout(subject: Subject, head: Head, keepsEars: boolean): 
     clamp(headMask.data[index] + body.mask.data[index] * (1 - protrusion.data[index])),
   );
   return {
+    headShape,
     keptHead,
     removalDistanceCm,
     body,
     silhouette,
-    depth: createDepthMap(subject, head, headMask),
+    depth: blurPlane(createDepthMap(subject, head, headMask), 1),
   };
 }
 

@@ -2,6 +2,7 @@ import { addGrain } from '../../../imaging/blend';
 import { computeRgb, convertLinearToRgb } from '../../../imaging/color';
 import { cloneImage, type Plane, type RgbImage } from '../../../imaging/image';
 import { paintPolygons } from '../../../imaging/paint';
+import { addPlanes } from '../../../imaging/planeArithmetic';
 import { EYES } from '../../../vision/faceLandmarks';
 import { createBrowHairs, getBrowShape } from '../../browHairs';
 import { measureHairColor } from '../../hairColor/hairPigment';
@@ -15,7 +16,8 @@ import type { PlateInput } from './PlateInput';
 /** Pores add to the sensor noise on skin. */
 const SKIN_GRAIN_GAIN = 1.6;
 /** The linear color of a brow, in multiples of the green channel of the person's hair. */
-const BROW_TINT = [0.75, 0.5, 0.36];
+const BROW_TINT = [0.9, 0.5, 0.32];
+const MAX_BROW_GREEN = 0.1;
 
 /** Draws the parts of the brows that the skin fill replaced. */
 function drawHiddenBrows(
@@ -24,7 +26,9 @@ function drawHiddenBrows(
   filledSkin: Plane,
 ): void {
   const [, hairGreen] = measureHairColor(reduced);
-  const color = convertLinearToRgb(computeRgb(channel => hairGreen * BROW_TINT[channel]));
+  const color = convertLinearToRgb(
+    computeRgb(channel => Math.min(hairGreen, MAX_BROW_GREEN) * BROW_TINT[channel]),
+  );
   const { face, frame } = subject;
   for (const eye of EYES) {
     paintPolygons(
@@ -32,14 +36,14 @@ function drawHiddenBrows(
       [getBrowShape(face, eye)],
       color,
       0.13 * frame.pixelsPerCm,
-      index => 0.4 * filledSkin.data[index],
+      index => 0.5 * filledSkin.data[index],
     );
     paintPolygons(
       canvas,
       createBrowHairs(face, eye, random),
       color,
       0.5,
-      index => 0.3 * filledSkin.data[index],
+      index => 0.35 * filledSkin.data[index],
     );
   }
 }
@@ -51,9 +55,10 @@ export function removeHair(input: PlateInput, noise: Plane): RgbImage {
   const headShape = rasterizeHeadShape(subject, head);
   const filledBackground = fillBackground(canvas, input);
   fillBody(canvas, input);
-  if (keepsEars) drawHiddenEars(canvas, subject, headShape);
+
   addGrain(canvas, noise, grainLevels, filledBackground);
   const filledSkin = fillHead(canvas, input, headShape);
+  if (keepsEars) drawHiddenEars(canvas, subject, addPlanes(filledBackground, filledSkin));
   addGrain(canvas, noise, SKIN_GRAIN_GAIN * grainLevels, filledSkin);
   drawHiddenBrows(canvas, input, filledSkin);
   return canvas;

@@ -9,6 +9,8 @@ export interface Strands {
   opacities: Float32Array;
   /** The relative brightness of each vertex's fiber. */
   tones: Float32Array;
+  /** The strength of the highlight at each vertex. A twisting fiber glints in short stretches. */
+  glints: Float32Array;
   /** The tilt of the cuticle at each vertex, which moves the highlight along the strand. */
   highlightShifts: Float32Array;
 }

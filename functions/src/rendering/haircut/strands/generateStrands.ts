@@ -7,17 +7,19 @@ import type { Strands } from './Strands';
 
 /** Strands are one pixel wide; their count and opacity are given for this scale. */
 const REFERENCE_PIXELS_PER_CM = 24;
-const STRAND_OPACITY = 0.62;
-const FLYAWAY_OPACITY = 0.2;
-const FLYAWAY_DISTANCE_CM = 0.75;
+const STRAND_OPACITY = 0.55;
+const FLYAWAY_OPACITY = 0.13;
+const FLYAWAY_DISTANCE_CM = 0.45;
 const LOOSE_RATE = 0.25;
 const LOOSE_FRIZZ_GAIN = 2.6;
-const STRAND_TONE_SIGMA = 0.3;
+const STRAND_TONE_SIGMA = 0.36;
 const HIGHLIGHT_SHIFT_SIGMA = 0.06;
+const BASE_GLINT = 0.6;
+const MAX_GLINT = 7;
 const ROOT_FADE_CM = 0.5;
 const TIP_FADE_CM = 2;
-const ROOT_TONE = 0.7;
-const ROOT_TONE_LENGTH_CM = 7;
+const ROOT_TONE = 0.42;
+const ROOT_TONE_LENGTH_CM = 8;
 /** The spread and frizz of hair shorter than this shrink with its length. */
 const FULL_FRIZZ_LENGTH_CM = 10;
 const HIDDEN_LEAD_POINT_COUNT = 3;
@@ -36,7 +38,7 @@ function appendStrand(
   guide: ProjectedGuide,
   { texture, pixelsPerCm, random }: StrandInput,
 ): void {
-  const { positions, opacities, tones, highlightShifts } = strands;
+  const { positions, opacities, tones, glints, highlightShifts } = strands;
   const guideLengthCm = guide.stepCm * (guide.pointCount - 1);
   const lengthCm =
     guideLengthCm -
@@ -67,7 +69,7 @@ function appendStrand(
     random.normal(driftPx),
     random.normal(driftPx),
   ];
-  const frizzStepRad = random.uniform(0.2, 0.75);
+  const frizzStepRad = random.uniform(0.25, 0.9);
   const frizzPhaseRad = random.uniform(0, 2 * Math.PI);
   const tone = Math.exp(guide.logTone + random.normal(STRAND_TONE_SIGMA));
   const highlightShift = guide.highlightShift + random.normal(HIGHLIGHT_SHIFT_SIGMA);
@@ -75,6 +77,7 @@ function appendStrand(
     guide.density *
     (isFlyaway ? FLYAWAY_OPACITY : STRAND_OPACITY) *
     Math.min(1.3, Math.sqrt(pixelsPerCm / REFERENCE_PIXELS_PER_CM));
+  const glint = MAX_GLINT * random.uniform() ** 5;
   const tipFadeCm = Math.min(TIP_FADE_CM, texture.taperCm, 0.3 * lengthCm);
   const rootToneLengthCm = Math.min(ROOT_TONE_LENGTH_CM, lengthCm);
 
@@ -105,6 +108,7 @@ function appendStrand(
           Math.min(1, 0.5 + distanceCm / ROOT_FADE_CM, (lengthCm - distanceCm) / tipFadeCm);
     tones[vertex] =
       tone * lerp(ROOT_TONE, 1, Math.min(1, distanceCm / rootToneLengthCm)) * (1 + 0.15 * frizz);
+    glints[vertex] = BASE_GLINT + glint * Math.max(0, frizz) ** 2;
     highlightShifts[vertex] = highlightShift;
     const nextFrizz = recurrenceFactor * frizz - previousFrizz;
     previousFrizz = frizz;
@@ -124,6 +128,7 @@ export function generateStrands(input: StrandInput): Strands {
     positions: new Float32Array(capacity * 3),
     opacities: new Float32Array(capacity),
     tones: new Float32Array(capacity),
+    glints: new Float32Array(capacity),
     highlightShifts: new Float32Array(capacity),
   };
   for (const guide of visibleGuides) {

@@ -6,19 +6,19 @@ import type { ProjectedGuide } from './projectGuides';
 const CELL_SIZE_CM = 0.55;
 const MARGIN_CELL_COUNT = 3;
 /** The summed width of all fibers in a cross-section of a head of hair, as far as it blocks light. */
-const TOTAL_FIBER_WIDTH_CM = 70;
+const TOTAL_FIBER_WIDTH_CM = 110;
 /** The head blocks light as ellipsoids: the skull, the lower face and the neck. */
 const BLOCKERS = [
-  { centerCm: SKULL_CENTER_CM, radiiCm: [6.8, 7.6, 9] },
-  { centerCm: [0, -2.5, 0], radiiCm: [6, 7, 6] },
+  { centerCm: SKULL_CENTER_CM, radiiCm: [7.4, 8.2, 9.4] },
+  { centerCm: [0, -2.5, 0], radiiCm: [7, 7.5, 6.5] },
   { centerCm: [0, -10, -3.5], radiiCm: [5, 11, 5] },
 ] as const;
 
 /** Each light's direction in whole cells (x right, y down, z away from the camera) and its weight. */
 const LIGHTS = [
-  { step: [0, 0, -1], weight: 0.2 },
-  { step: [0, -1, -1], weight: 0.24 },
-  { step: [0, -1, 0], weight: 0.08 },
+  { step: [0, 0, -1], weight: 0.1 },
+  { step: [0, -1, -1], weight: 0.26 },
+  { step: [0, -1, 0], weight: 0.16 },
   { step: [-1, 0, -1], weight: 0.12 },
   { step: [1, 0, -1], weight: 0.12 },
   { step: [-1, -1, -1], weight: 0.12 },

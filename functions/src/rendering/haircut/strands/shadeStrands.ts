@@ -3,8 +3,9 @@ import type { Strands, StrandShading } from './Strands';
 
 /** Light that multiple scattering carries into full shadow. */
 const AMBIENT_LIGHT = 0.045;
-const HIGHLIGHT_SHARPNESS = 55;
-const SPECULAR_GAIN = 1.1;
+const HIGHLIGHT_SHARPNESS = 40;
+const SPECULAR_GAIN = 1.25;
+const OVERHEAD_WEIGHT = 0.55;
 
 /** A Kajiya-Kay lobe: it peaks where the fiber is perpendicular to the half vector. */
 function getLobe(tangentDotHalfVector: number): number {
@@ -12,14 +13,14 @@ function getLobe(tangentDotHalfVector: number): number {
   return falloff * falloff;
 }
 
-/** Lights each segment with two soft lights above and beside the camera, dimmed by `lightGrid`. */
+/** Lights each segment with two soft lights beside the camera and one overhead, dimmed by `lightGrid`. */
 export function shadeStrands(
   strands: Strands,
   lightGrid: Grid,
   gloss: number,
   sideBalance: number,
 ): StrandShading {
-  const { vertexCount, positions, opacities, tones, highlightShifts } = strands;
+  const { vertexCount, positions, opacities, tones, glints, highlightShifts } = strands;
   const sampleLight = createGridSampler(lightGrid);
   const diffuse = new Float32Array(vertexCount);
   const specular = new Float32Array(vertexCount);
@@ -39,12 +40,12 @@ export function shadeStrands(
     const shifted = alongLight + highlightShifts[vertex];
     const tone = tones[vertex];
     diffuse[vertex] = tone * (AMBIENT_LIGHT + light * (1 - 0.55 * alongLight * alongLight));
-    specular[vertex] =
-      tone *
-      tone *
-      light *
-      light *
-      (leftGain * getLobe(shifted - lateral) + rightGain * getLobe(shifted + lateral));
+    const overhead = highlightShifts[vertex] - (0.66 * deltaY + 0.75 * deltaZ) * inverseLength;
+    const lobes =
+      leftGain * getLobe(shifted - lateral) +
+      rightGain * getLobe(shifted + lateral) +
+      OVERHEAD_WEIGHT * gloss * getLobe(overhead);
+    specular[vertex] = glints[vertex] * tone * light * light * lobes;
   }
   return { diffuse, specular };
 }

@@ -1,0 +1,148 @@
+import type { SceneLocationLabel } from '../../../../../contract/scene';
+import type { Location } from './Location';
+
+export const OUTDOOR_LOCATIONS = {
+  Seaside: {
+    groundHex: '#DCC7A2',
+    shore: { distanceM: 8, waterHex: '#1F8A96', waveHeight: 1 },
+    ridges: [
+      { height: 0.085, frequency: 3, hex: '#5F705A', haze: 0.42, roughness: 0.7, isHeadland: true },
+    ],
+    placements: [],
+    accentHexes: ['#F2EDE4'],
+    blurRadius: 0.011,
+    brightness: 0.5,
+  },
+  'City street': {
+    groundHex: '#77757A',
+    placements: [
+      { prop: 'shop', from: [-11, 14], to: [-11, 78], count: 9 },
+      { prop: 'shop', from: [10, 12], to: [10, 76], count: 9 },
+      { prop: 'tower', from: [-30, 130], to: [30, 170], count: 8, isScattered: true },
+      { prop: 'streetLamp', from: [-5, 12], to: [-5, 50], count: 5 },
+      { prop: 'streetLamp', from: [4.4, 10], to: [4.4, 48], count: 5 },
+      { prop: 'car', from: [-3.6, 11], to: [-3.4, 38], count: 4 },
+      { prop: 'car', from: [3.2, 14], to: [3, 30], count: 2 },
+      { prop: 'tree', from: [-6, 19], to: [-6, 40], count: 2 },
+    ],
+    accentHexes: ['#A83A32', '#2F5F55', '#2F4A7A'],
+    blurRadius: 0.018,
+    brightness: 0.26,
+  },
+  Rooftop: {
+    groundHex: '#8F8A86',
+    defaults: { time: 'sunset' },
+    placements: [
+      { prop: 'railing', from: [0, 7] },
+      { prop: 'tower', from: [-130, 110], to: [130, 260], count: 60, isScattered: true },
+      { prop: 'stringLights', from: [0, 6] },
+      { prop: 'housePlant', from: [-2.9, 6], to: [3, 6.3], count: 2 },
+      { prop: 'bench', from: [2, 5.8] },
+    ],
+    accentHexes: ['#C9B79F', '#33475F'],
+    blurRadius: 0.015,
+    brightness: 0.36,
+  },
+  Park: {
+    groundHex: 'grass',
+    ridges: [{ height: 0.07, frequency: 9, hex: '#4F7040', haze: 0.3, roughness: 0.4 }],
+    placements: [
+      { prop: 'footpath', from: [1.4, 2] },
+      { prop: 'tree', from: [-12, 14], to: [-5, 30], count: 4, isScattered: true },
+      { prop: 'tree', from: [8, 18], to: [17, 34], count: 4, isScattered: true },
+      { prop: 'tree', from: [-36, 52], to: [36, 60], count: 14 },
+      { prop: 'bush', from: [-26, 26], to: [26, 50], count: 22, isScattered: true },
+      { prop: 'bench', from: [-3.6, 9] },
+      { prop: 'tree', from: [-5.5, 8], to: [-4.5, 13], count: 2 },
+      { prop: 'tree', from: [6, 12], to: [3, 22], count: 2 },
+      { prop: 'streetLamp', from: [5, 11], to: [11, 30], count: 3 },
+    ],
+    accentHexes: ['#7C5232', '#2F5240'],
+    blurRadius: 0.02,
+    brightness: 0.24,
+  },
+  Garden: {
+    groundHex: 'grass',
+    ridges: [{ height: 0.1, frequency: 9, hex: '#4F7040', haze: 0.25, roughness: 0.4 }],
+    placements: [
+      { prop: 'flowerBush', from: [-5, 4.5], to: [-1.6, 10], count: 9, isScattered: true },
+      { prop: 'flowerBush', from: [1.6, 4.5], to: [5, 10], count: 9, isScattered: true },
+      { prop: 'bush', from: [-8, 12], to: [8, 13], count: 14 },
+      { prop: 'tree', from: [-11, 19], to: [11, 22], count: 6 },
+      { prop: 'streetLamp', from: [-3.6, 9], to: [4, 9.5], count: 2 },
+    ],
+    accentHexes: ['#E8648A', '#D9434F', '#B58AE0'],
+    blurRadius: 0.02,
+    brightness: 0.26,
+  },
+  Forest: {
+    groundHex: 'grass',
+    ridges: [{ height: 0.3, frequency: 8, hex: '#4F7040', haze: 0.35, roughness: 0.5 }],
+    placements: [
+      { prop: 'tallTree', from: [-12, 5], to: [10, 22], count: 22, isScattered: true },
+      { prop: 'tallTree', from: [-30, 22], to: [30, 60], count: 50, isScattered: true },
+      { prop: 'bush', from: [-14, 6], to: [14, 30], count: 26, isScattered: true },
+      { prop: 'tree', from: [-20, 34], to: [20, 40], count: 9 },
+    ],
+    accentHexes: ['#7BA843'],
+    blurRadius: 0.018,
+    brightness: 0.16,
+  },
+  Mountains: {
+    groundHex: 'grass',
+    ridges: [
+      { height: 0.36, frequency: 3, hex: '#77787F', haze: 0.3, roughness: 1, hasSnow: true },
+      { height: 0.15, frequency: 2.2, hex: '#3F5A44', haze: 0.22, roughness: 0.6 },
+    ],
+    placements: [
+      { prop: 'pine', from: [-42, 55], to: [-20, 100], count: 7, isScattered: true },
+      { prop: 'pine', from: [22, 55], to: [48, 110], count: 7, isScattered: true },
+      { prop: 'rocks', from: [-10, 9], to: [10, 26], count: 8, isScattered: true },
+    ],
+    accentHexes: ['#7BA843'],
+    blurRadius: 0.009,
+    brightness: 0.36,
+  },
+  Lake: {
+    groundHex: 'grass',
+    shore: { distanceM: 4.5, waterHex: '#24555A', waveHeight: 0.12 },
+    ridges: [
+      { height: 0.24, frequency: 2.4, hex: '#66727A', haze: 0.42, roughness: 0.85, hasSnow: true },
+      { height: 0.11, frequency: 2, hex: '#3F5F40', haze: 0.2, roughness: 0.5 },
+      { height: 0.035, frequency: 22, hex: '#2F4A2C', haze: 0.1, roughness: 0.8 },
+    ],
+    placements: [],
+    accentHexes: ['#7BA843'],
+    blurRadius: 0.01,
+    brightness: 0.36,
+  },
+  Desert: {
+    groundHex: '#D9A86E',
+    ridges: [
+      { height: 0.13, frequency: 3, hex: '#B0704A', haze: 0.38, roughness: 0.8 },
+      { height: 0.06, frequency: 3, hex: '#E0A868', haze: 0.08, roughness: 0 },
+    ],
+    placements: [
+      { prop: 'cactus', from: [-5.6, 14], to: [-13, 40], count: 2 },
+      { prop: 'cactus', from: [8, 19], to: [16, 52], count: 2 },
+      { prop: 'rocks', from: [-16, 10], to: [16, 40], count: 9, isScattered: true },
+    ],
+    accentHexes: ['#D9A86E'],
+    blurRadius: 0.011,
+    brightness: 0.46,
+  },
+  Snow: {
+    groundHex: 'grass',
+    ridges: [
+      { height: 0.27, frequency: 3, hex: '#8A93A3', haze: 0.4, roughness: 0.9, hasSnow: true },
+    ],
+    defaults: { season: 'winter', weather: 'snow' },
+    placements: [
+      { prop: 'pine', from: [-20, 16], to: [-6, 44], count: 8, isScattered: true },
+      { prop: 'pine', from: [7, 18], to: [22, 46], count: 8, isScattered: true },
+    ],
+    accentHexes: ['#DDE3EC'],
+    blurRadius: 0.015,
+    brightness: 0.5,
+  },
+} satisfies Partial<Record<SceneLocationLabel, Location>>;

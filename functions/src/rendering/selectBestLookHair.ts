@@ -1,0 +1,81 @@
+import { minBy } from 'es-toolkit';
+import type { BestLookAdvice } from '../../../contract/bestLookAdvice';
+import type { HairTexture } from '../../../contract/catalog';
+import { HAIR_COLOR_BY_ID } from '../../../contract/hairColors';
+import { ALL_CUTS } from '../catalog/allCuts';
+import type { Cut } from '../catalog/Cut';
+import { TEXTURE_FAMILIES } from '../catalog/cutAttributes';
+import { clamp } from '../imaging/math';
+import { sumPlane, thresholdPlane } from '../imaging/planeArithmetic';
+import { cropPlane } from '../imaging/resample';
+import { estimateHairFlow } from './hairColor/hairFlow';
+import { hasVisibleHair } from './hairColor/hairPigment';
+import { getLogLuma } from './hairColor/hairShade';
+import { findHaircutRefusal, isHeadCovered } from './haircut/findHaircutRefusal';
+import { TEXTURES } from './haircut/textures';
+import type { HairStyle } from './restyleHair';
+import type { Subject } from './subject';
+
+const EARLOBE_BELOW_ORIGIN_CM = 2;
+/** Less hair than this below the ears is a short cut; more is a ponytail or loose hair. */
+const MIN_HANGING_AREA_CM2 = 2.5;
+/** From the area of the hair below the ears, or of all hair for a short cut, to its length. */
+const HANGING_LENGTH = { baseCm: 33, cmPerCm2: 0.05 };
+const SHORT_LENGTH_CM_PER_CM2 = 0.075;
+/** The flow coherence that is typical of each texture. */
+const TEXTURE_COHERENCES: Record<HairTexture, number> = {
+  coily: 0.16,
+  curly: 0.29,
+  wavy: 0.41,
+  straight: 0.52,
+};
+const COHERENCE_WEIGHT = 3;
+/** Bangs, a fade and braids are large changes, so a cut with them must match more closely. */
+const COMMITMENT_PENALTY = 0.3;
+
+function estimateHairLengthCm({ masks: { hair }, frame }: Subject): number {
+  const top = clamp(
+    Math.round(frame.origin.y + EARLOBE_BELOW_ORIGIN_CM * frame.pixelsPerCm),
+    0,
+    hair.height - 1,
+  );
+  const hangingAreaCm2 =
+    sumPlane(cropPlane(hair, { left: 0, top, width: hair.width, height: hair.height - top })) /
+    frame.pixelsPerCm ** 2;
+  if (hangingAreaCm2 >= MIN_HANGING_AREA_CM2)
+    return HANGING_LENGTH.baseCm + HANGING_LENGTH.cmPerCm2 * hangingAreaCm2;
+  return (SHORT_LENGTH_CM_PER_CM2 * sumPlane(hair)) / frame.pixelsPerCm ** 2;
+}
+
+function isLargeChange({ groom, textureId }: Cut): boolean {
+  const hasBangsOrFade = groom.generator === 'draped' ? groom.bangs : groom.fadeHeightCm;
+  const hasFringe = groom.generator === 'combed' && groom.comb.forward > 0 && groom.topLengthCm > 3;
+  return Boolean(hasBangsOrFade || hasFringe || TEXTURES[textureId].plyCount);
+}
+
+/** Selects the face-match cut nearest to the person's own hair. Covered or absent hair is left alone. */
+export function selectBestLookHair(
+  subject: Subject,
+  { faceShape, colorId }: BestLookAdvice['hair'],
+): HairStyle | null {
+  if (!hasVisibleHair(subject) || isHeadCovered(subject)) return null;
+  const lengthCm = estimateHairLengthCm(subject);
+  const { coherence } = estimateHairFlow(
+    getLogLuma(subject.image),
+    thresholdPlane(subject.masks.hair, 0.95),
+    subject.frame.pixelsPerCm,
+  );
+  const candidates = ALL_CUTS.filter(
+    cut => faceShape in cut.reasons && !findHaircutRefusal(subject, cut.groom),
+  );
+  const cut = minBy(candidates, candidate => {
+    const { groom, textureId } = candidate;
+    const lengthDistance = Math.abs(
+      Math.log((groom.generator === 'draped' ? groom.lengthCm : groom.topLengthCm) / lengthCm),
+    );
+    const textureDistance =
+      COHERENCE_WEIGHT * Math.abs(TEXTURE_COHERENCES[TEXTURE_FAMILIES[textureId]] - coherence);
+    return lengthDistance + textureDistance + (isLargeChange(candidate) ? COMMITMENT_PENALTY : 0);
+  });
+  return { cut: cut ?? null, color: HAIR_COLOR_BY_ID[colorId] };
+}
