@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { retry } from 'es-toolkit';
 import { PLATFORMS, type Platform } from './bundleFiles';
+import { runWithMetro } from './runWithMetro';
 
 const AUTOLINKING_SCRIPT = 'node_modules/expo/bin/autolinking';
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-const EXPO_SCRIPT = 'node_modules/expo/bin/cli';
 /** Differs from the port of `npm run dev`, so that both can run at once. */
-const METRO_PORT = '8091';
+const METRO_PORT = 8091;
 const NATIVE_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
   '@dr.pogodin/react-native-fs',
@@ -73,39 +72,20 @@ function checkCodegen(platform: Platform): void {
   }
 }
 
-async function checkDevelopmentBundles(): Promise<void> {
-  const metro = spawn(
-    process.execPath,
-    [EXPO_SCRIPT, 'start', '--dev-client', '--localhost', '--port', METRO_PORT],
-    {
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_NO_TELEMETRY: '1',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-  try {
-    await retry(() => fetch(`http://localhost:${METRO_PORT}/status`), { retries: 120, delay: 500 });
-    for (const platform of PLATFORMS) {
-      const response = await fetch(
-        `http://localhost:${METRO_PORT}/dev/phone/index.bundle?platform=${platform}&dev=true`,
-      );
-      const bundle = await response.text();
-      assert(
-        response.ok && bundle.includes('createFakeBilling'),
-        `Metro did not serve dev/phone for ${platform}: ${bundle.slice(0, 500)}`,
-      );
-      console.log(`${platform}: Metro serves dev/phone/index`);
-    }
-  } finally {
-    metro.kill();
+async function checkDevelopmentBundles(metroUrl: string): Promise<void> {
+  for (const platform of PLATFORMS) {
+    const response = await fetch(
+      `${metroUrl}/dev/phone/index.bundle?platform=${platform}&dev=true`,
+    );
+    const bundle = await response.text();
+    assert(
+      response.ok && bundle.includes('createFakeBilling'),
+      `Metro did not serve dev/phone for ${platform}: ${bundle.slice(0, 500)}`,
+    );
+    console.log(`${platform}: Metro serves dev/phone/index`);
   }
 }
 
 PLATFORMS.forEach(checkAutolinking);
 PLATFORMS.forEach(checkCodegen);
-void checkDevelopmentBundles();
+void runWithMetro('.', METRO_PORT, checkDevelopmentBundles);

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.chip },
   danger: { backgroundColor: colors.danger },
-  plain: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  plain: { flexShrink: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   detail: {
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xxs,

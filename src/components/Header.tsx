@@ -31,16 +31,24 @@ export function Header({ title, isModal, actions }: HeaderProps): ReactNode {
       )}
       <Row isFlexible>
         {title !== undefined && (
-          <Text variant={isTabScreen ? 'title' : 'section'} role="heading" numberOfLines={2}>
+          <Text
+            variant={isTabScreen ? 'title' : 'section'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         )}
       </Row>
-      <Row gap="xs">{actions}</Row>
+      <Row gap="xs" style={styles.actions}>
+        {actions}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexShrink: 1 },
   header: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../config/theme';
+import { useHasRoomForColumns } from '../hooks/useHasRoomForColumns';
 
 export interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -25,6 +26,11 @@ export function Row({
   ...props
 }: StackProps & { isWrapping?: boolean }): ReactNode {
   return <Stack style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />;
+}
+
+/** A picture beside its text, or above it when the text is too large to share the width. */
+export function AdaptiveRow(props: StackProps): ReactNode {
+  return useHasRoomForColumns() ? <Row {...props} /> : <Stack {...props} />;
 }
 
 const styles = StyleSheet.create({

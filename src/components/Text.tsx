@@ -13,6 +13,7 @@ interface TextProps extends NativeTextProps {
 /** Large type needs less scaling to stay legible, and the tab bar has a fixed height. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
+  button: 1.5,
   badge: 1.5,
   hero: 1.3,
   title: 1.4,

@@ -53,7 +53,6 @@ const RETRYABLE_CODES: ProblemCode[] = [
   'deadline_exceeded',
   'internal_error',
   'unauthenticated',
-  'rate_limited',
   'storage_failed',
   'unknown',
 ];

@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HairGeneration } from '../domain/entities';
 
@@ -39,4 +40,9 @@ export type StackParamList = {
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,
   Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
 >;

@@ -2,12 +2,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import { delay } from 'es-toolkit';
 import { RATE_LIMITS } from '../../contract/allowance';
 import type { GarmentCategory } from '../../contract/analyze';
-import { MAX_CLOSET_ITEM_COUNT } from '../domain/closet/closetItem';
 import { getProblem, isRetryable, ProblemError, type Problem } from '../domain/problem';
 import { startJob } from './jobs/jobRunner';
 import { createRecordWithFiles, updateRecord } from './persistence/recordThunks';
 import { createThumbnail, normalizePhoto } from './photoThunks';
-import { selectClosetItems, selectUncheckedItems } from './selectors';
+import { selectClosetCapacity, selectUncheckedItems } from './selectors';
 import { closetProgressChanged, type ClosetTask } from './sessionSlice';
 import type { AppThunk } from './types';
 
@@ -26,7 +25,7 @@ function reportProgress(
 export function addClosetItem(uri: string): AppThunk<string> {
   return async (dispatch, getState, { services, abortController: { signal } }) => {
     const { base64, aspectRatio } = await normalizePhoto(services, uri, 'garment');
-    if (selectClosetItems(getState()).length >= MAX_CLOSET_ITEM_COUNT) {
+    if (selectClosetCapacity(getState()) <= 0) {
       throw new ProblemError('closet_full');
     }
     const id = nanoid();
@@ -53,26 +52,21 @@ export function addClosetItem(uri: string): AppThunk<string> {
   };
 }
 
-export interface ClosetImport {
-  itemIds: string[];
-  problems: Problem[];
-}
-
-/** Adds each photo that can be added; one bad photo does not stop the others. */
-export function addClosetItems(uris: string[]): AppThunk<ClosetImport> {
+/** Adds each photo that can be added, and returns a problem for each of the others. */
+export function addClosetItems(uris: string[]): AppThunk<Problem[]> {
   return async (dispatch, _getState, { abortController: { signal } }) => {
-    const closetImport: ClosetImport = { itemIds: [], problems: [] };
+    const problems: Problem[] = [];
     for (const [index, uri] of uris.entries()) {
       if (signal.aborted) break;
       dispatch(reportProgress('import', index, uris.length));
       try {
-        closetImport.itemIds.push(await dispatch(addClosetItem(uri)));
+        await dispatch(addClosetItem(uri));
       } catch (error) {
-        closetImport.problems.push(getProblem(error));
+        problems.push(getProblem(error));
       }
     }
     dispatch(closetProgressChanged({ task: 'import' }));
-    return closetImport;
+    return problems;
   };
 }
 
@@ -113,7 +107,10 @@ export function checkAllItems(): AppThunk<number> {
           delay(isLast ? 0 : CHECK_INTERVAL_MS),
         ]);
         if (outcome?.status !== 'failed') continue;
-        if (isRetryable(outcome.problem) || outcome.problem.code === 'subscription_required') {
+        if (
+          isRetryable(outcome.problem) ||
+          ['subscription_required', 'rate_limited'].includes(outcome.problem.code)
+        ) {
           throw new ProblemError(outcome.problem.code);
         }
         refusedCount += 1;

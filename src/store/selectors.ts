@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import type { Catalog } from '../../contract/catalog';
 import { getMonthId, type CalendarDate } from '../domain/calendarDate';
 import { buildCombos } from '../domain/closet/buildCombos';
-import { needsCheck } from '../domain/closet/closetItem';
+import { MAX_CLOSET_ITEM_COUNT, needsCheck } from '../domain/closet/closetItem';
 import { suggestAdditions } from '../domain/closet/suggestAdditions';
 import {
   DEFAULT_SETTINGS,
@@ -54,7 +54,10 @@ export function selectLatestAnalysis(state: RootState): Analysis | undefined {
 }
 
 /** Returns the glow level of `analysis` minus that of the one before it, or null for the first. */
-export function selectGlowChange(state: RootState, analysis: Analysis): number | null {
+export function selectGlowChange(
+  state: RootState,
+  analysis: Pick<Analysis, 'createdAt' | 'glowLevel'>,
+): number | null {
   const previous = selectAnalyses(state).find(({ createdAt }) => createdAt < analysis.createdAt);
   return previous ? analysis.glowLevel - previous.glowLevel : null;
 }
@@ -78,6 +81,11 @@ export const selectClosetItems = createSelector(
   (state: RootState) => state.records.closetItems,
   items => orderBy(Object.values(items), ['addedAt'], ['desc']),
 );
+
+/** Returns how many more items the closet can take. */
+export function selectClosetCapacity(state: RootState): number {
+  return MAX_CLOSET_ITEM_COUNT - selectClosetItems(state).length;
+}
 
 export function selectLatestAnalysisId(state: RootState): string | undefined {
   return selectLatestAnalysis(state)?.id;

@@ -26,8 +26,10 @@ interface CameraCaptureProps {
   isDisabled?: boolean;
   /** A refusal of the previous photo. */
   problem?: Problem;
-  /** Receives the URI of a temporary file. A rejection is shown over the preview. */
-  onPhoto: (uri: string) => Promise<void>;
+  /** How many photos the library may return. */
+  maxPhotoCount?: number;
+  /** Receives the URIs of temporary files. A rejection is shown over the preview. */
+  onPhotos: (uri: string, ...otherUris: string[]) => Promise<void>;
 }
 
 /** Takes a photo or picks one from the library, which is the only option without camera access. */
@@ -35,7 +37,8 @@ export function CameraCapture({
   subject,
   isDisabled,
   problem,
-  onPhoto,
+  maxPhotoCount = 1,
+  onPhotos,
 }: CameraCaptureProps): ReactNode {
   const { photoPicker, openSystemSettings } = useServices();
   const cameraRef = useRef<CameraHandle>(null);
@@ -46,16 +49,20 @@ export function CameraCapture({
   const [captureProblem, setCaptureProblem] = useState<Problem>();
   const hasPermission = useCameraPermission();
 
+  async function takePhotos(): Promise<string[]> {
+    const uri = await cameraRef.current?.takePhoto().catch(rethrowAs('camera_failed'));
+    return uri ? [uri] : [];
+  }
+
   const capture = useMutation({
     onMutate: () => setCaptureProblem(undefined),
     onError: error => setCaptureProblem(getProblem(error)),
     async mutationFn(source: 'camera' | 'library') {
-      const [uri] =
-        source === 'camera'
-          ? [await cameraRef.current?.takePhoto().catch(rethrowAs('camera_failed'))]
-          : await photoPicker.pickPhotos(1);
+      const [uri, ...otherUris] = await (source === 'camera'
+        ? takePhotos()
+        : photoPicker.pickPhotos(maxPhotoCount));
       if (uri) {
-        await onPhoto(uri);
+        await onPhotos(uri, ...otherUris);
       }
     },
   });

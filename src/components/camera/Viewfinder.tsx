@@ -14,7 +14,7 @@ const INSTRUCTIONS: Record<CaptureSubject, string> = {
   selfie: 'Fit your face in the oval',
   headAndShoulders: 'Show your head and shoulders',
   body: 'Stand back, head to toe',
-  garment: 'Show the whole piece',
+  garment: 'One piece, or a whole outfit',
 };
 
 const HINT_TEXTS: Record<Exclude<FramingHint, 'noFace'>, string> = {

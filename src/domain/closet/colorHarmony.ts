@@ -33,7 +33,7 @@ const MIN_LIGHTNESS_CONTRAST = 0.2;
 const TONAL_MAX_DEGREES = 20;
 const ANALOGOUS_MAX_DEGREES = 55;
 const COMPLEMENTARY_MIN_DEGREES = 140;
-/** Two different hues compete when both exceed this chroma. */
+/** Two distant hues compete when both exceed this chroma. */
 const VIVID_MIN_CHROMA = 0.14;
 
 export function createGarmentColor({ name, hex }: Color): GarmentColor {
@@ -77,8 +77,8 @@ export function getHarmony(first: GarmentColor, second: GarmentColor): Harmony {
   if (first.isNeutral || second.isNeutral) return 'accent';
   const distanceDegrees = getHueDistanceDegrees(first, second);
   if (distanceDegrees <= TONAL_MAX_DEGREES) return 'tonal';
-  if (Math.min(first.chroma, second.chroma) > VIVID_MIN_CHROMA) return 'clash';
   if (distanceDegrees <= ANALOGOUS_MAX_DEGREES) return 'analogous';
+  if (Math.min(first.chroma, second.chroma) > VIVID_MIN_CHROMA) return 'clash';
   return distanceDegrees >= COMPLEMENTARY_MIN_DEGREES ? 'complementary' : 'clash';
 }
 

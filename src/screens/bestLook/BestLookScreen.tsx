@@ -10,8 +10,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGenerateMutation } from '../../hooks/useGenerateMutation';
 import { useJob } from '../../hooks/useJob';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectLatestAnalysis } from '../../store/selectors';
+import { useLatestAnalysis } from '../../hooks/useLatestAnalysis';
 
 const INTENSITY_LABELS: Record<MakeupIntensity, string> = {
   none: 'No makeup',
@@ -25,7 +24,7 @@ const INTENSITY_DETAILS: Record<MakeupIntensity, { title: string; description: s
 };
 
 export function BestLookScreen(): ReactNode {
-  const analysis = useAppSelector(selectLatestAnalysis);
+  const analysis = useLatestAnalysis();
   const job = useJob('bestLook');
   const generate = useGenerateMutation();
   const [makeupIntensity, setMakeupIntensity] = useState<MakeupIntensity>('natural');

@@ -3,10 +3,15 @@ import { CameraCapture } from '../../components/camera/CameraCapture';
 import { IconButton } from '../../components/IconButton';
 import { CircleQuestionMarkIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
-import { useAppDispatch } from '../../hooks/useStore';
+import { showToast } from '../../components/Toast';
+import { formatCount } from '../../domain/formatting';
+import type { Problem } from '../../domain/problem';
+import { PROBLEM_MESSAGES } from '../../domain/problemMessages';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { CaptureSubject, ScreenProps } from '../../navigation/routes';
-import { addClosetItem } from '../../store/closetThunks';
+import { addClosetItem, addClosetItems } from '../../store/closetThunks';
 import { importBodyPhoto, importUpload } from '../../store/photoThunks';
+import { selectClosetCapacity } from '../../store/selectors';
 
 const TITLES: Record<CaptureSubject, string> = {
   selfie: 'Take a selfie',
@@ -15,21 +20,40 @@ const TITLES: Record<CaptureSubject, string> = {
   garment: 'Add to closet',
 };
 
+function showImportProblems(problems: Problem[]): void {
+  if (problems[0]) {
+    const { title, advice } = PROBLEM_MESSAGES[problems[0].code];
+    showToast({
+      type: 'error',
+      title: `${formatCount(problems.length, 'photo')} not added`,
+      message: `${title}. ${advice}`,
+    });
+  }
+}
+
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { subject } = route.params;
   const dispatch = useAppDispatch();
+  const closetCapacity = useAppSelector(selectClosetCapacity);
 
-  async function importPhoto(uri: string): Promise<void> {
-    if (subject === 'garment') {
-      const addedItemId = await dispatch(addClosetItem(uri));
-      if (navigation.isFocused())
-        navigation.popTo('Tabs', { screen: 'Closet', params: { addedItemId } });
-      return;
-    }
+  async function importPersonPhoto(uri: string): Promise<void> {
     await (subject === 'body'
       ? dispatch(importBodyPhoto(uri))
       : dispatch(importUpload('selfie', uri)));
     if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function importGarments(uri: string, ...otherUris: string[]): Promise<void> {
+    if (otherUris.length > 0) {
+      // Closet shows the progress.
+      navigation.goBack();
+      showImportProblems(await dispatch(addClosetItems([uri, ...otherUris])));
+      return;
+    }
+    const addedItemId = await dispatch(addClosetItem(uri));
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'Closet', params: { addedItemId } });
+    }
   }
 
   function openGuide(): void {
@@ -47,7 +71,11 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
         )
       }
     >
-      <CameraCapture subject={subject} onPhoto={importPhoto} />
+      {subject === 'garment' ? (
+        <CameraCapture subject={subject} maxPhotoCount={closetCapacity} onPhotos={importGarments} />
+      ) : (
+        <CameraCapture subject={subject} onPhotos={importPersonPhoto} />
+      )}
     </Screen>
   );
 }

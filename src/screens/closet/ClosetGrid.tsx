@@ -10,6 +10,7 @@ import { spacing } from '../../config/theme';
 import { getItemName } from '../../domain/closet/closetItem';
 import type { ClosetItem } from '../../domain/entities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHasRoomForColumns } from '../../hooks/useHasRoomForColumns';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLatestAnalysisId } from '../../store/selectors';
 import { getVerdictBadge } from './verdictBadge';
@@ -54,6 +55,7 @@ export function ClosetGrid({
       keyExtractor={(item: ClosetItem) => item.id}
       renderItem={({ item }) => <ItemCard item={item as ClosetItem} />}
       ListHeaderComponent={header}
+      numColumns={useHasRoomForColumns() ? 2 : 1}
       refreshControl={false}
       onEndReachedThreshold={0.3}
       onEndReached={() => visibleCount < items.length && setVisibleCount(visibleCount + PAGE_SIZE)}

@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,13 +10,11 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/Toast';
 import { spacing } from '../../config/theme';
-import { MAX_CLOSET_ITEM_COUNT } from '../../domain/closet/closetItem';
 import { formatCount } from '../../domain/formatting';
 import { ProblemError } from '../../domain/problem';
 import { useAppSelector } from '../../hooks/useStore';
-import type { TabParamList } from '../../navigation/routes';
-import { selectClosetItems } from '../../store/selectors';
-import { AddMenu } from './AddMenu';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectClosetCapacity, selectClosetItems } from '../../store/selectors';
 import { ClosetGrid } from './ClosetGrid';
 import { ClosetStatus } from './ClosetStatus';
 import { ComboList } from './ComboList';
@@ -26,24 +23,20 @@ import { SuggestionList } from './SuggestionList';
 
 const TAB_LABELS = { all: 'All', suits: 'Suits me', combos: 'New combos', suggestions: 'Add next' };
 
-export function ClosetScreen({
-  navigation,
-  route,
-}: BottomTabScreenProps<TabParamList, 'Closet'>): ReactNode {
+export function ClosetScreen({ navigation, route }: TabScreenProps<'Closet'>): ReactNode {
   const addedItemId = route.params?.addedItemId;
   const items = useAppSelector(selectClosetItems);
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('all');
-  const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
-  const remainingCapacity = MAX_CLOSET_ITEM_COUNT - items.length;
+  const remainingCapacity = useAppSelector(selectClosetCapacity);
   const isEmpty = items.length === 0;
 
-  function openAddMenu(): void {
-    if (remainingCapacity > 0) setIsAddMenuOpen(true);
+  function openCapture(): void {
+    if (remainingCapacity > 0) navigation.navigate('Capture', { subject: 'garment' });
     else showErrorToast(new ProblemError('closet_full'));
   }
 
   function renderContent(): ReactNode {
-    const addButton = <Button label="Add" icon={PlusIcon} onPress={openAddMenu} />;
+    const addButton = <Button label="Add" icon={PlusIcon} onPress={openCapture} />;
     if (!isEmpty && tab === 'combos') return <ComboList addButton={addButton} />;
     if (!isEmpty && tab === 'suggestions') return <SuggestionList addButton={addButton} />;
 
@@ -83,7 +76,7 @@ export function ClosetScreen({
             <Text variant="badge" color="textMuted">
               {formatCount(items.length, 'piece')}
             </Text>
-            <IconButton icon={PlusIcon} label="Add to closet" onPress={openAddMenu} />
+            <IconButton icon={PlusIcon} label="Add to closet" onPress={openCapture} />
           </>
         )
       }
@@ -94,13 +87,6 @@ export function ClosetScreen({
         </View>
       )}
       {renderContent()}
-      {isAddMenuOpen && (
-        <AddMenu
-          remainingCapacity={remainingCapacity}
-          onItemAdded={itemId => navigation.setParams({ addedItemId: itemId })}
-          onClose={() => setIsAddMenuOpen(false)}
-        />
-      )}
       {addedItemId !== undefined && (
         <LabelDialog
           itemId={addedItemId}

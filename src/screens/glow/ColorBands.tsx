@@ -1,5 +1,5 @@
 import { modeLrgb, modeRgb, useMode as registerColorMode, wcagContrast } from 'culori/fn';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Color } from '../../../contract/color';
 import { ChevronRightIcon } from '../../components/icons';
@@ -25,11 +25,7 @@ interface ColorBandsProps {
   description: string;
 }
 
-export const ColorBands = memo(function ColorBands({
-  analysisId,
-  swatches,
-  description,
-}: ColorBandsProps): ReactNode {
+export function ColorBands({ analysisId, swatches, description }: ColorBandsProps): ReactNode {
   const navigation = useAppNavigation();
   return (
     <View style={styles.bands}>
@@ -48,7 +44,7 @@ export const ColorBands = memo(function ColorBands({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bands: {

@@ -1,11 +1,11 @@
 import { curveBasisClosed, line } from 'd3-shape';
 import { capitalize } from 'es-toolkit';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import type { FaceMeasurement, FaceShapeDetails } from '../../../contract/faceShape';
 import { Card } from '../../components/Card';
-import { Row, Stack } from '../../components/Stack';
+import { AdaptiveRow, Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { colors, illustrationColors, radii } from '../../config/theme';
 import type { Analysis } from '../../domain/entities';
@@ -67,16 +67,16 @@ function FaceDiagram({ outline, measurements }: FaceShapeDetails): ReactNode {
 
 type FaceShapeCardProps = Pick<Analysis, 'faceShape' | 'secondaryFaceShape' | 'faceShapeDetails'>;
 
-export const FaceShapeCard = memo(function FaceShapeCard({
+export function FaceShapeCard({
   faceShape,
   secondaryFaceShape,
   faceShapeDetails,
 }: FaceShapeCardProps): ReactNode {
   return (
     <Card gap="md">
-      <Row gap="gutter">
+      <AdaptiveRow gap="gutter">
         <FaceDiagram {...faceShapeDetails} />
-        <Stack gap="xxs" isFlexible>
+        <Stack gap="xxs" style={styles.legend}>
           <Text variant="title">{capitalize(faceShape)}</Text>
           {faceShapeDetails.isRunnerUpClose && (
             <Text color="textSecondary">Close to {secondaryFaceShape}</Text>
@@ -96,14 +96,15 @@ export const FaceShapeCard = memo(function FaceShapeCard({
             of your cheek width
           </Text>
         </Stack>
-      </Row>
+      </AdaptiveRow>
       <Text color="textSecondary">{faceShapeDetails.reasoning}</Text>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   diagram: { width: '38%' },
+  legend: { flexGrow: 1, flexShrink: 1 },
   legendMark: { width: 8, height: 8, borderRadius: radii.pill },
   legendLabel: { flexGrow: 1 },
 });

@@ -10,8 +10,8 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { colors } from '../../config/theme';
 
-const RADIUS = 92;
-const STROKE_WIDTH = 16;
+const RADIUS = 57;
+const STROKE_WIDTH = 10;
 const SIZE = { width: 2 * RADIUS + STROKE_WIDTH, height: RADIUS + STROKE_WIDTH };
 const ARC_LENGTH = Math.PI * RADIUS;
 const ARC_PROPS = {
@@ -64,8 +64,10 @@ export function Gauge({ level }: { level: number }): ReactNode {
           animatedProps={animatedProps}
         />
       </Svg>
-      <Text variant="hero">{level}</Text>
-      <Text variant="badge" color="textMuted">
+      <Text variant="title" allowFontScaling={false}>
+        {level}
+      </Text>
+      <Text variant="tab" color="textMuted" allowFontScaling={false}>
         out of {MAX_LEVEL}
       </Text>
     </View>

@@ -6,13 +6,12 @@ import { ScanIllustration } from '../../components/illustrations/illustrations';
 import { ScanButton } from '../../components/ScanButton';
 import { ScrollScreen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectLatestAnalysis } from '../../store/selectors';
+import { useLatestAnalysis } from '../../hooks/useLatestAnalysis';
 import { GlowProfile } from './GlowProfile';
 
 export function GlowScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const analysis = useAppSelector(selectLatestAnalysis);
+  const analysis = useLatestAnalysis();
   return (
     <ScrollScreen
       key={analysis?.id}

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { MakeupTips } from '../../../contract/analyze';
 import type { Color } from '../../../contract/color';
 import { Card } from '../../components/Card';
@@ -17,7 +17,7 @@ const AREA_LABELS: Record<TipArea, string> = {
   base: 'Base',
 };
 
-export const MakeupTipTabs = memo(function MakeupTipTabs({
+export function MakeupTipTabs({
   makeupTips,
   bestLookAdvice,
 }: Pick<Analysis, 'makeupTips' | 'bestLookAdvice'>): ReactNode {
@@ -39,4 +39,4 @@ export const MakeupTipTabs = memo(function MakeupTipTabs({
       </Card>
     </>
   );
-});
+}

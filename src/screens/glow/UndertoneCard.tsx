@@ -1,5 +1,5 @@
 import { capitalize } from 'es-toolkit';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { LightbulbIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
@@ -8,7 +8,7 @@ import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import type { Analysis } from '../../domain/entities';
 
-export const UndertoneCard = memo(function UndertoneCard({
+export function UndertoneCard({
   undertone,
   undertoneDetails,
 }: Pick<Analysis, 'undertone' | 'undertoneDetails'>): ReactNode {
@@ -35,4 +35,4 @@ export const UndertoneCard = memo(function UndertoneCard({
       )}
     </Card>
   );
-});
+}

@@ -7,9 +7,10 @@ import { GenerateButton } from '../../components/GenerateButton';
 import { SwitchRow } from '../../components/ListRow';
 import { Screen, useContentStyle } from '../../components/Screen';
 import { colors, spacing } from '../../config/theme';
-import type { Analysis, HairGeneration } from '../../domain/entities';
+import type { HairGeneration } from '../../domain/entities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGenerateMutation } from '../../hooks/useGenerateMutation';
+import type { AnalysisReading } from '../../hooks/useLatestAnalysis';
 import { ColorChips } from './ColorChips';
 import { CutBrowser } from './CutBrowser';
 import { SelectionPreview } from './SelectionPreview';
@@ -18,7 +19,7 @@ import { SelfieButton } from './SelfieButton';
 /** On a shorter window, pinned color chips would leave too little room for the cuts. */
 const MIN_PINNING_HEIGHT = 780;
 
-export function HairStudio({ analysis }: { analysis: Analysis }): ReactNode {
+export function HairStudio({ analysis }: { analysis: AnalysisReading }): ReactNode {
   const navigation = useAppNavigation();
   const generate = useGenerateMutation();
   const contentStyle = useContentStyle(true);

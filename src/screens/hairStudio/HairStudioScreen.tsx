@@ -3,15 +3,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { HairIllustration } from '../../components/illustrations/illustrations';
 import { ScanButton } from '../../components/ScanButton';
 import { ScrollScreen } from '../../components/Screen';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectLatestAnalysis } from '../../store/selectors';
+import { useLatestAnalysis } from '../../hooks/useLatestAnalysis';
 import { HairStudio } from './HairStudio';
 
 export function HairStudioScreen(): ReactNode {
-  const analysis = useAppSelector(
-    selectLatestAnalysis,
-    (previous, next) => previous?.id === next?.id,
-  );
+  const analysis = useLatestAnalysis();
   if (analysis) {
     return <HairStudio analysis={analysis} />;
   }

@@ -5,7 +5,7 @@ import type { HairColor } from '../../../contract/hairColors';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { colors, radii } from '../../config/theme';
-import type { Analysis } from '../../domain/entities';
+import type { AnalysisReading } from '../../hooks/useLatestAnalysis';
 import { CutPicture } from './CutPicture';
 
 const COLOR_PREVIEW_CUT_ID = 'long-layers';
@@ -13,12 +13,12 @@ const COLOR_PREVIEW_CUT_ID = 'long-layers';
 interface SelectionPreviewProps {
   cut: HairCut | undefined;
   color: HairColor | undefined;
-  analysis: Analysis;
+  analysis: AnalysisReading;
   /** Shown under the description. */
   children: ReactNode;
 }
 
-function describeColor(color: HairColor | undefined, { undertone }: Analysis): string {
+function describeColor(color: HairColor | undefined, { undertone }: AnalysisReading): string {
   if (!color) return 'In your own color';
   return color.undertones.includes(undertone)
     ? `In ${color.name}, which suits your ${undertone} undertone`

@@ -23,10 +23,10 @@ import { useFittedSize } from './useFittedSize';
 /** Keeps the top of the applied list in view, so that the user knows to scroll. */
 const APPLIED_LIST_VISIBLE_HEIGHT = 96;
 const NOTES: Record<GenerationKind, string> = {
-  hair: 'AI preview. Real results vary.',
+  hair: 'AI preview',
   tryOn: 'Previews style, not fit.',
-  bestLook: 'AI preview. Nothing is reshaped.',
-  profile: 'The background is AI-made.',
+  bestLook: 'AI preview',
+  profile: 'AI-made scene',
 };
 const SOURCE_ROUTE_NAMES = {
   tryOn: 'TryOn',

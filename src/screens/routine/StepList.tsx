@@ -3,7 +3,7 @@ import { ListCard } from '../../components/Card';
 import { MoonIcon, SunIcon } from '../../components/icons';
 import { CheckboxRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { showErrorToast } from '../../components/Toast';
+import { showErrorToast, showToast } from '../../components/Toast';
 import { colors, illustrationColors } from '../../config/theme';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { RoutineSlot, RoutineStep } from '../../domain/entities';
@@ -25,11 +25,12 @@ function StepRow({ step, date }: { step: RoutineStep; date: CalendarDate }): Rea
     state => selectRoutineDay(state, date)?.stepIds.includes(step.id) ?? false,
   );
 
-  function toggleStep(): void {
-    dispatch(toggleRoutineStep(step.id, date)).then(
-      isDayComplete => isDayComplete && haptics.playSuccess(),
-      showErrorToast,
-    );
+  async function toggleStep(): Promise<void> {
+    const isDayComplete = await dispatch(toggleRoutineStep(step.id, date));
+    if (isDayComplete) {
+      haptics.playSuccess();
+      showToast({ type: 'success', title: 'That’s everything for today' });
+    }
   }
 
   return (
@@ -37,7 +38,7 @@ function StepRow({ step, date }: { step: RoutineStep; date: CalendarDate }): Rea
       title={step.text}
       subtitle={step.reason}
       isChecked={isTicked}
-      onToggle={toggleStep}
+      onToggle={() => toggleStep().catch(showErrorToast)}
     />
   );
 }

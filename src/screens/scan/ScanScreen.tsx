@@ -69,7 +69,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
         subject="selfie"
         isDisabled={!isOnline}
         problem={job.problem}
-        onPhoto={analyzePhoto}
+        onPhotos={analyzePhoto}
       />
     );
   }
