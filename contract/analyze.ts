@@ -68,6 +68,13 @@ export const selfieAnalysisSchema = paletteSchema.extend({
   /** The reasoning of `faceShapeDetails` followed by that of `undertoneDetails`. */
   reasoning: z.string(),
   faceShapeDetails: faceShapeDetailsSchema,
+  /** The face from hairline to chin, as fractions of the upright photo's width and height. */
+  faceBounds: z.object({
+    x: z.number(),
+    y: z.number(),
+    width: z.number().positive(),
+    height: z.number().positive(),
+  }),
   undertoneDetails: undertoneDetailsSchema,
   makeupTips: makeupTipsSchema,
   glowLevel: scoreSchema,

@@ -1,0 +1,76 @@
+import { meanBy, range } from 'es-toolkit';
+import type { GarmentCategory } from '../../../contract/analyze';
+import type { Box } from '../imaging/geometry';
+import { computePlane, type Plane } from '../imaging/image';
+import { getMaskBox } from '../imaging/morphology';
+import { cropPlane, padPlane, resizePlane } from '../imaging/resample';
+import { findGap, getRowRuns } from '../imaging/runs';
+import { type LinearClassifier, predictClasses } from '../vision/linearClassifier';
+import categoryModel from './categoryModel.json';
+import { poolFeatures } from './cutout/locateGarment';
+import type { LooseGarment } from './extractGarment';
+
+/** The collar, the middle and the hem, as fractions of the garment's height. */
+const BAND_CENTERS = [0.1, 0.5, 0.9];
+const BAND_SIGMA = 0.2;
+const SURFACE_WEIGHT = 0.02;
+export const SILHOUETTE_SIZE = { width: 14, height: 14 };
+
+// Height over width in a product shot, which, unlike a home photo, is not foreshortened.
+const MIN_DRESS_ASPECT_RATIO = 1.8;
+const MIN_TROUSERS_ASPECT_RATIO = 1.7;
+const MIN_SPLIT_ROW_FRACTION = 0.4;
+
+export function classifyGarment(
+  garment: LooseGarment,
+  classifier = categoryModel as LinearClassifier<GarmentCategory>,
+): GarmentCategory {
+  const [{ label }] = predictClasses(classifier, getCategoryFeatures(garment));
+  return garment.source === 'productShot' ? correctByProportions(label, garment.mask) : label;
+}
+
+/** The silhouette, followed by the MobileNet activations of three horizontal bands of the garment. */
+export function getCategoryFeatures({ mask, featureMap }: LooseGarment): number[] {
+  const box = getMaskBox(mask);
+  const coverage = resizePlane(mask, { width: featureMap.cellCount, height: featureMap.cellCount });
+  const activations = BAND_CENTERS.flatMap(center => {
+    const weights = computePlane(coverage, (cell, _column, row) => {
+      const level = (((row + 0.5) * mask.height) / coverage.height - box.top) / box.height;
+      return (
+        (Math.sqrt(coverage.data[cell]) + SURFACE_WEIGHT) *
+        Math.exp(-0.5 * ((level - center) / BAND_SIGMA) ** 2)
+      );
+    });
+    return poolFeatures(featureMap, weights.data).map(Math.sqrt);
+  });
+  return [...getSymmetricSilhouette(mask, box).data, ...activations];
+}
+
+function getSymmetricSilhouette(mask: Plane, box: Box): Plane {
+  const sidePx = Math.max(box.width, box.height);
+  const centeredBox = { ...box, left: (sidePx - box.width) >> 1, top: (sidePx - box.height) >> 1 };
+  const { width, data } = resizePlane(
+    padPlane(cropPlane(mask, box), centeredBox, { width: sidePx, height: sidePx }),
+    SILHOUETTE_SIZE,
+  );
+  return computePlane(
+    SILHOUETTE_SIZE,
+    (index, x, y) => (data[index] + data[(y + 1) * width - 1 - x]) / 2,
+  );
+}
+
+/** The classifier is fitted on home photos, where a long fitted top has the outline of a dress. */
+function correctByProportions(category: GarmentCategory, mask: Plane): GarmentCategory {
+  const { left, top, width, height } = getMaskBox(mask);
+  const isSplit = (startLevel: number, endLevel: number): boolean =>
+    meanBy(range(Math.round(top + startLevel * height), Math.round(top + endLevel * height)), y =>
+      findGap(getRowRuns(mask, y), left + width / 2, 0.15 * width) ? 1 : 0,
+    ) > MIN_SPLIT_ROW_FRACTION;
+  if (category === 'shoes' || category === 'accessory') return category;
+  if (height / width > MIN_TROUSERS_ASPECT_RATIO && isSplit(0.6, 1)) return 'trousers';
+  const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(0.05, 0.25);
+  if (hasStraps || category === 'top' || category === 'dress') {
+    return height / width > MIN_DRESS_ASPECT_RATIO ? 'dress' : 'top';
+  }
+  return category;
+}
