@@ -7,6 +7,8 @@ export default defineConfig({
       MODEL_DIRECTORY: path.join(import.meta.dirname, 'functions/models'),
       METADATA_SERVER_DETECTION: 'none',
     },
+    // OpenCV's CommonJS export is a promise, which Vitest's interop proxy would await as the module.
+    deps: { interopDefault: false },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // One shared worker loads the models once for all test files.

@@ -7,7 +7,6 @@ import {
   type Size,
 } from '../../functions/src/imaging/image';
 import { clamp, smoothstep } from '../../functions/src/imaging/math';
-import { movePoint } from '../../functions/src/rendering/haircut/groom/path';
 import {
   AVERAGE_SKULL_RADII_CM,
   getAverageHairlineRad,
@@ -18,6 +17,7 @@ import {
   SKULL_CENTER_CM,
 } from '../../functions/src/rendering/haircut/head';
 import type { Occluder } from '../../functions/src/rendering/haircut/strands/Strands';
+import { movePoint } from '../../functions/src/rendering/movePoint';
 import {
   convertToHeadSpace,
   createVector,

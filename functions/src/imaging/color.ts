@@ -84,12 +84,14 @@ export function getLinearPixel({ data }: RgbImage, index: number): Rgb {
 
 /** Returns the mean of the `colors` whose luminance rank, from 0 to 1, lies in the given range. */
 export function getTrimmedMeanColor(colors: Rgb[], minRank: number, maxRank: number): Rgb {
-  const sorted = colors.toSorted(
-    (first, second) => getLuminance(...first) - getLuminance(...second),
-  );
-  const kept = sorted.slice(
-    Math.floor(minRank * sorted.length),
-    Math.ceil(maxRank * sorted.length),
+  const luminances = Float64Array.from(colors, color => getLuminance(color[0], color[1], color[2]));
+  const sorted = luminances.toSorted();
+  const [minimum, maximum] = [
+    sorted[Math.floor(minRank * sorted.length)],
+    sorted[Math.ceil(maxRank * sorted.length) - 1],
+  ];
+  const kept = colors.filter(
+    (_, index) => luminances[index] >= minimum && luminances[index] <= maximum,
   );
   return computeRgb(channel => kept.reduce((sum, color) => sum + color[channel] / kept.length, 0));
 }

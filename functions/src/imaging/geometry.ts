@@ -49,6 +49,18 @@ export function getBoundingBox(points: Point[], marginPx: number, bounds: Size):
   return { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
+/** Returns `box` grown by `marginPx` and clipped to `bounds`. */
+export function growBox({ left, top, width, height }: Box, marginPx: number, bounds: Size): Box {
+  return getBoundingBox(
+    [
+      { x: left, y: top },
+      { x: left + width, y: top + height },
+    ],
+    marginPx,
+    bounds,
+  );
+}
+
 /** Maps (`u`, `v`), each from 0 to 1 across `square`, to image coordinates. */
 export function mapSquarePoint(
   { center, sizePx, angleRad }: RotatedSquare,

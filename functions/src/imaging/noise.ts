@@ -1,7 +1,7 @@
 import { createPlane, type Plane, type Size } from './image';
 import { createRandom } from './random';
 
-const TABLE_LENGTH = 1 << 15;
+const TABLE_LENGTH = 1 << 13;
 
 /** Returns Gaussian white noise with a standard deviation of 1. Rows are slices of one table. */
 export function createWhiteNoise(size: Size, seed: number): Plane {

@@ -1,7 +1,7 @@
-import openCvModule, { type Mat } from '@techstark/opencv-js';
+import openCvModule from '@techstark/opencv-js';
 import type { Plane, RgbImage } from './image';
 
-export type { Mat };
+export type Mat = openCvModule.Mat;
 
 /** The OpenCV runtime. It is defined once `loadOpenCv` resolves; `decodePhoto` awaits that. */
 export let cv: typeof openCvModule;

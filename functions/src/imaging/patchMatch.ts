@@ -1,12 +1,12 @@
 import type { Plane, RgbImage } from './image';
-import { clamp } from './math';
+
 import { getDistanceToMask } from './morphology';
 import { invertMask } from './planeArithmetic';
 import type { Random } from './random';
 
 const PATCH_RADIUS_PX = 3;
 /** The cost of a source patch grows with its distance, since light and focus vary across a photo. */
-const COST_PER_PIXEL_OF_DISTANCE = 25;
+const COST_PER_PIXEL_OF_DISTANCE = 60;
 /** The weight of an already filled pixel in a comparison, relative to a known pixel. */
 const HOLE_WEIGHT = 0.3;
 const SEARCH_RADIUS_DIVISOR = 3;

@@ -1,4 +1,10 @@
-import { type Box, mapSquarePoint, type RotatedSquare } from './geometry';
+import {
+  type Box,
+  getBoundingBox,
+  mapSquarePoint,
+  type Point,
+  type RotatedSquare,
+} from './geometry';
 import {
   cloneImage,
   createImage,
@@ -8,6 +14,8 @@ import {
   type Size,
 } from './image';
 import { cv, filterImage, filterPlane, type Mat } from './openCv';
+
+const WARP_OVERSAMPLING = 1.3;
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
   return {
@@ -78,25 +86,39 @@ export function extractSquare(
   sizePx: number,
   border: 'black' | 'replicate' = 'black',
 ): RgbImage {
-  // warpAffine has no area filter, so the warp is supersampled and then averaged.
-  const warpSizePx = sizePx * Math.min(3, Math.max(1, Math.round(square.sizePx / sizePx)));
-  const origin = mapSquarePoint(square, 0.5 / warpSizePx, 0.5 / warpSizePx);
-  const stepX = (Math.cos(square.angleRad) * square.sizePx) / warpSizePx;
-  const stepY = (Math.sin(square.angleRad) * square.sizePx) / warpSizePx;
-  return filterImage(image, (input, output, track) => {
-    const matrix = track(
-      cv.matFromArray(2, 3, cv.CV_64F, [stepX, -stepY, origin.x, stepY, stepX, origin.y]),
-    );
-    const warped = track(new cv.Mat());
+  // warpAffine has no area filter, so the square's bounding box is reduced first.
+  const corners = [0, 1].flatMap(u => [0, 1].map(v => mapSquarePoint(square, u, v)));
+  const box = getBoundingBox(corners, (2 * square.sizePx) / sizePx, image);
+  const reducedSize = scaleSize(box, Math.min(1, (WARP_OVERSAMPLING * sizePx) / square.sizePx));
+  const getReducedPoint = (column: number, row: number): Point => {
+    const { x, y } = mapSquarePoint(square, (column + 0.5) / sizePx, (row + 0.5) / sizePx);
+    return {
+      x: ((x - box.left + 0.5) * reducedSize.width) / box.width - 0.5,
+      y: ((y - box.top + 0.5) * reducedSize.height) / box.height - 0.5,
+    };
+  };
+  const [origin, right, below] = [
+    getReducedPoint(0, 0),
+    getReducedPoint(1, 0),
+    getReducedPoint(0, 1),
+  ];
+  const coefficients = (['x', 'y'] as const).flatMap(axis => [
+    right[axis] - origin[axis],
+    below[axis] - origin[axis],
+    origin[axis],
+  ]);
+  return filterImage(cropImage(image, box), (input, output, track) => {
+    const reduced = track(new cv.Mat());
+    resizeMat(input, reduced, reducedSize);
+    const matrix = track(cv.matFromArray(2, 3, cv.CV_64F, coefficients));
     const borderMode = border === 'black' ? cv.BORDER_CONSTANT : cv.BORDER_REPLICATE;
     cv.warpAffine(
-      input,
-      warped,
+      reduced,
+      output,
       matrix,
-      new cv.Size(warpSizePx, warpSizePx),
+      new cv.Size(sizePx, sizePx),
       cv.INTER_LINEAR | cv.WARP_INVERSE_MAP,
       borderMode,
     );
-    resizeMat(warped, output, { width: sizePx, height: sizePx });
   });
 }

@@ -21,7 +21,7 @@ const MAX_HEAD_ANGLE_DEG = 28;
 /** The extent of the crop from the head's origin: room for the tallest and the longest cut. */
 const CROP_EXTENT_CM = { side: 22, above: 24, below: 46 };
 /** About the resolution of the mask model on such a crop. */
-const REDUCED_PIXELS_PER_CM = 7;
+const REDUCED_PIXELS_PER_CM = 6;
 
 /** An image of one person with everything that the vision models read from it. */
 export interface Subject {

@@ -30,7 +30,7 @@ export function defineLiteRtModel({
       cpuOptions: { numThreads: threadCount },
     });
   });
-  return async ({ width, height, data }) => {
+  return async function runLiteRtModel({ width, height, data }) {
     const [{ Tensor }, model] = await Promise.all([loadLiteRtRuntime(), loadModel()]);
     const values = new Float32Array(data.length);
     const scale = (1 - blackLevel) / 255;

@@ -1,6 +1,6 @@
 import { blurPlane } from '../../imaging/blur';
 import { getLuminance } from '../../imaging/color';
-import { getBoundingBox } from '../../imaging/geometry';
+import { getBoundingBox, growBox } from '../../imaging/geometry';
 import { cloneImage, createPlane, type Plane, type RgbImage } from '../../imaging/image';
 import { clamp, lerp, smoothstep } from '../../imaging/math';
 import { getMaskBox } from '../../imaging/morphology';
@@ -143,14 +143,6 @@ function dyeCrop({ subject, lighting, hairColor, seed }: HairEditInput): RgbImag
 /** Recolors the person's own hair. */
 export function dyeHair(input: HairEditInput): RgbImage {
   const { image, masks, frame } = input.subject;
-  const { left, top, width, height } = getMaskBox(masks.hair);
-  const box = getBoundingBox(
-    [
-      { x: left, y: top },
-      { x: left + width, y: top + height },
-    ],
-    FLYAWAY_MARGIN_CM * frame.pixelsPerCm,
-    image,
-  );
+  const box = growBox(getMaskBox(masks.hair), FLYAWAY_MARGIN_CM * frame.pixelsPerCm, image);
   return pasteImage(image, dyeCrop({ ...input, subject: cropSubject(input.subject, box) }), box);
 }

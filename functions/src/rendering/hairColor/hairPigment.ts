@@ -6,8 +6,8 @@ import {
   getTrimmedMeanColor,
   type Rgb,
 } from '../../imaging/color';
-import { lerp } from '../../imaging/math';
-import { rasterizePolygons } from '../../imaging/morphology';
+import { lerp, smoothstep } from '../../imaging/math';
+import { getPolygonColors } from '../../imaging/paint';
 import { sampleMaskIndices, sumPlane } from '../../imaging/planeArithmetic';
 import { EYES, getBrowOutline } from '../../vision/faceLandmarks';
 import { getLandmarks } from '../../vision/faceMesh';
@@ -16,6 +16,9 @@ import type { Subject } from '../subject';
 
 const SAMPLE_COUNT = 2000;
 const MIN_HAIR_AREA_CM2 = 14;
+/** With less hair than this, scalp shows through it, and the brows tell its color better. */
+const SHAVED_AREA_RANGE_CM2 = [25, 55] as const;
+const MIN_DYED_COOL_RATIO = 1.9;
 const MIN_CONFIDENT_PROBABILITY = 0.85;
 /** Skin shows through the brows, so scalp hair is darker than their pixels. */
 const BROW_TO_HAIR_GAINS: Rgb = [0.3, 0.36, 0.38];
@@ -27,16 +30,26 @@ const BLACK_LEVEL = 0.0005;
 const DYE_SATURATION = 0.88;
 const DYE_BRIGHTNESS = 0.8;
 
-export function hasVisibleHair({ masks, frame }: Subject): boolean {
-  return sumPlane(masks.hair) / frame.pixelsPerCm ** 2 >= MIN_HAIR_AREA_CM2;
+function getHairAreaCm2({ masks, frame }: Subject): number {
+  return sumPlane(masks.hair) / frame.pixelsPerCm ** 2;
+}
+
+export function hasVisibleHair(subject: Subject): boolean {
+  return getHairAreaCm2(subject) >= MIN_HAIR_AREA_CM2;
+}
+
+/** A slight green or blue in hair is a reflection of the surroundings; a strong one is dye, and stays. */
+function removeCoolCast(color: Rgb): Rgb {
+  const coolRatio = Math.max(color[1], color[2]) / (color[0] + BLACK_LEVEL);
+  return coolRatio > 1 && coolRatio < MIN_DYED_COOL_RATIO
+    ? computeRgb(() => getLuminance(...color))
+    : color;
 }
 
 function estimateColorFromBrows({ image, face }: Subject): Rgb {
-  const brows = rasterizePolygons(
-    image,
-    EYES.map(eye => getLandmarks(face, getBrowOutline(eye))),
+  const colors = EYES.flatMap(eye =>
+    getPolygonColors(image, getLandmarks(face, getBrowOutline(eye))),
   );
-  const colors = sampleMaskIndices(brows, SAMPLE_COUNT).map(index => getLinearPixel(image, index));
   const browColor = getTrimmedMeanColor(colors, 0, 0.25);
   return computeRgb(channel => browColor[channel] * BROW_TO_HAIR_GAINS[channel]);
 }
@@ -47,10 +60,15 @@ export function measureHairColor(subject: Subject): Rgb {
   const colors = sampleMaskIndices(masks.hair, SAMPLE_COUNT)
     .filter(index => masks.hair.data[index] >= MIN_CONFIDENT_PROBABILITY)
     .map(index => getLinearPixel(image, index));
-  const color =
-    hasVisibleHair(subject) && colors.length > 0
-      ? getTrimmedMeanColor(colors, 0.25, 0.65)
-      : estimateColorFromBrows(subject);
+  const fullness =
+    colors.length === 0 ? 0 : smoothstep(...SHAVED_AREA_RANGE_CM2, getHairAreaCm2(subject));
+  const [browBased, hairBased] = [
+    estimateColorFromBrows(subject),
+    getTrimmedMeanColor(colors, 0.2, 0.62),
+  ];
+  const color = removeCoolCast(
+    computeRgb(channel => browBased[channel] ** (1 - fullness) * hairBased[channel] ** fullness),
+  );
   const luminance = getLuminance(...color) + BLACK_LEVEL;
   return computeRgb(
     channel => ((color[channel] + BLACK_LEVEL) * Math.hypot(luminance, MIN_LUMINANCE)) / luminance,

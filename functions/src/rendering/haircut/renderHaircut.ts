@@ -31,19 +31,17 @@ export function renderHaircut(
     0.5 * reduced.frame.pixelsPerCm,
   );
   const noise = createWhiteNoise(subject.image, seed);
-  const plate = removeHair(
-    {
-      subject,
-      reduced,
-      head,
-      layout,
-      exposed,
-      keepsEars,
-      grainLevels: lighting.grainLevels,
-      random: createRandom(seed),
-    },
+  const plate = removeHair({
+    subject,
+    reduced,
+    head,
+    layout,
+    exposed,
+    keepsEars,
+    grainLevels: lighting.grainLevels,
     noise,
-  );
+    random: createRandom(seed),
+  });
   return compositeHair({
     plate,
     hair,

@@ -2,7 +2,7 @@ import { mapValues, range } from 'es-toolkit';
 import { ApiError } from '../../../../contract/errors';
 import { type Box, getBoundingBox } from '../../imaging/geometry';
 import { clamp } from '../../imaging/math';
-import { cv, filterImage, filterPlane, type Track } from '../../imaging/openCv';
+import { cv, filterImage, filterPlane, type Mat, type Track } from '../../imaging/openCv';
 import { invertMask, sumPlane, thresholdPlane } from '../../imaging/planeArithmetic';
 import { cropPlane } from '../../imaging/resample';
 import { transformFace } from '../../vision/faceMesh';

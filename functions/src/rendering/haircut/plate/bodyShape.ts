@@ -17,11 +17,12 @@ const SHOULDER_JOINT_CM = 17;
 const MAX_BASE_BELOW_JAW_CM = 5;
 const FITTED_SHOULDER_WIDTH_CM = 4;
 const TRAPEZIUS_RISE_CM = 1.3;
+const JAW_HEIGHT_CM = 3.5;
 const OUTLINE_SIGMA_CM = 0.65;
 
 /** The body as it continues under the hair. */
 export interface BodyShape {
-  mask: Plane;
+  bodyMask: Plane;
   /** Above 0.5 where the body is skin rather than clothes. */
   skinLabel: Plane;
 }
@@ -81,13 +82,10 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
     y > frame.origin.y ? clamp(neckRadiusCm * pixelsPerCm - Math.abs(x - neck.x) + 0.5) : 0;
 
   const mask = computePlane(nearHair, (index, x, y) => {
-    const behindFace = masks.faceSkin.data[index] * (1 - getNeckCoverage(x, y));
-    const visible =
-      1 -
-      masks.background.data[index] -
-      masks.hair.data[index] -
-      behindFace -
-      (y < neck.y ? masks.accessories.data[index] : 0);
+    // The jaw counts as body, so that the smoothing below closes the notch between it and the neck.
+    const isAboveJaw = y < neck.y - JAW_HEIGHT_CM * pixelsPerCm;
+    const headPart = isAboveJaw ? masks.faceSkin.data[index] + masks.accessories.data[index] : 0;
+    const visible = 1 - masks.background.data[index] - masks.hair.data[index] - headPart;
     if (nearHair.data[index] === 0) return smoothstep(0.2, 0.8, visible);
     const offsetCm = Math.abs(x - neck.x) / pixelsPerCm;
     const outlineCm =
@@ -115,7 +113,7 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
   );
   const smoothedMask = smoothstepPlane(0.4, 0.6, blurPlane(mask, OUTLINE_SIGMA_CM * pixelsPerCm));
   return {
-    mask: computePlane(mask, index =>
+    bodyMask: computePlane(mask, index =>
       lerp(mask.data[index], smoothedMask.data[index], nearHair.data[index]),
     ),
     skinLabel: blurPlane(fillPushPull([knownLabel], known)[0], OUTLINE_SIGMA_CM * pixelsPerCm),

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { computeRgb, getPixel, getTrimmedMeanColor, type Rgb } from '../../../imaging/color';
 import { smoothClosedCurve } from '../../../imaging/curves';
 import { getDistance, type Point } from '../../../imaging/geometry';
-import { type Plane, type RgbImage, samplePlane } from '../../../imaging/image';
+import { type RgbImage, samplePlane } from '../../../imaging/image';
 import { lerp, smoothstep } from '../../../imaging/math';
 import { paintPolygons } from '../../../imaging/paint';
 import { sampleMaskIndices } from '../../../imaging/planeArithmetic';
@@ -144,11 +144,11 @@ function measureEar(subject: Subject, cheekEdge: Landmark): typeof TEMPLATE_CM {
 }
 
 /** Draws the parts of the ears that hair hides in the photo, in the color of each cheek. */
-export function drawHiddenEars(canvas: RgbImage, subject: Subject, filled: Plane): void {
+export function drawHiddenEars(canvas: RgbImage, subject: Subject): void {
   const { face, frame, masks } = subject;
   const faceShape = rasterizeFaceShape(subject);
   const getOpacity = (index: number): number =>
-    Math.min(1, 2 * filled.data[index]) *
+    smoothstep(0.03, 0.25, masks.hair.data[index]) *
     (1 - faceShape.data[index]) *
     smoothstep(0.9, 0.5, masks.background.data[index]);
   for (const cheekEdge of getLandmarks(face, [LANDMARK.leftCheekEdge, LANDMARK.rightCheekEdge])) {

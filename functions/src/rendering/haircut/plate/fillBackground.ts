@@ -1,4 +1,4 @@
-import { drawOverlay } from '../../../imaging/blend';
+import { addGrain, drawOverlay } from '../../../imaging/blend';
 import { blurPlane } from '../../../imaging/blur';
 import { computePlane, type Plane, type RgbImage } from '../../../imaging/image';
 import { extrapolateColor, inpaintImage } from '../../../imaging/inpaint';
@@ -84,8 +84,8 @@ function drawStructure(
   );
 }
 
-/** Draws background over the old hair. Returns the mask of the changed pixels. */
-export function fillBackground(canvas: RgbImage, input: PlateInput): Plane {
+/** Draws background over the old hair. */
+export function fillBackground(canvas: RgbImage, input: PlateInput): void {
   const { reduced, layout } = input;
   const {
     masks,
@@ -124,5 +124,5 @@ export function fillBackground(canvas: RgbImage, input: PlateInput): Plane {
   });
   const alpha = resizePlane(reducedAlpha, canvas);
   drawOverlay(canvas, fill, alpha);
-  return alpha;
+  addGrain(canvas, input.noise, input.grainLevels, alpha);
 }

@@ -24,8 +24,8 @@ export function fillBody(canvas: RgbImage, input: PlateInput): void {
     masks,
     frame: { pixelsPerCm },
   } = reduced;
-  const { body, keptHead, removalDistanceCm } = layout;
-  const isSkin = smoothstepPlane(0.5, 0.55, body.skinLabel);
+  const { bodyMask, skinLabel, keptHead, removalDistanceCm } = layout;
+  const isSkin = smoothstepPlane(0.5, 0.55, skinLabel);
   const hole = computePlane(isSkin, index => {
     const marginCm = isSkin.data[index] > 0.5 ? MARGIN_CM.skin : MARGIN_CM.clothes;
     return (
@@ -41,7 +41,7 @@ export function fillBody(canvas: RgbImage, input: PlateInput): void {
   const clothesHole = computePlane(
     hole,
     index =>
-      hole.data[index] * body.mask.data[index] * (1 - isSkin.data[index]) * exposed.data[index],
+      hole.data[index] * bodyMask.data[index] * (1 - isSkin.data[index]) * exposed.data[index],
   );
   const fill =
     sumPlane(clothesHole) > MIN_TEXTURED_AREA_CM2 * pixelsPerCm ** 2
@@ -74,7 +74,7 @@ export function fillBody(canvas: RgbImage, input: PlateInput): void {
     multiplyPlanes(
       resizePlane(hole, canvas),
       smoothstepPlane(0.3, 0.7, resizePlane(layout.silhouette, canvas)),
-      resizePlane(smoothstepPlane(0, 0.15, body.mask), canvas),
+      resizePlane(smoothstepPlane(0, 0.15, bodyMask), canvas),
     ),
   );
 }

@@ -21,14 +21,14 @@ const EAR_RANGE_CM = { bottom: -4, top: 4.6 };
 const EAR_DEPTH_CM = -3.6;
 
 /** What is kept, removed and rebuilt. The planes have the size of the reduced subject. */
-export interface Layout {
+export interface Layout extends BodyShape {
   /** The bald head without its ears. */
   headShape: Plane;
   /** The face, ears, beard and glasses that stay. */
   keptHead: Plane;
   /** The distance to the nearest pixel that is removed. */
   removalDistanceCm: Plane;
-  body: BodyShape;
+
   /** The person without hair, from 0 to 1. */
   silhouette: Plane;
   /** In pixels of the reduced subject. */
@@ -106,7 +106,7 @@ export function createLayout(subject: Subject, head: Head, keepsEars: boolean): 
   const keptHead = computePlane(
     headShape,
     index =>
-      clamp(masks.faceSkin.data[index] + masks.accessories.data[index]) *
+      clamp(masks.faceSkin.data[index] + masks.accessories.data[index] ** 3) *
       (1 - protrusion.data[index]),
   );
   const removed = computePlane(
@@ -123,13 +123,13 @@ export function createLayout(subject: Subject, head: Head, keepsEars: boolean): 
     Math.max(headShape.data[index], keptHead.data[index]),
   );
   const silhouette = computePlane(headShape, index =>
-    clamp(headMask.data[index] + body.mask.data[index] * (1 - protrusion.data[index])),
+    clamp(headMask.data[index] + body.bodyMask.data[index] * (1 - protrusion.data[index])),
   );
   return {
     headShape,
     keptHead,
     removalDistanceCm,
-    body,
+    ...body,
     silhouette,
     depth: blurPlane(createDepthMap(subject, head, headMask), 1),
   };

@@ -1,8 +1,10 @@
 import { addGrain } from '../../../imaging/blend';
 import { computeRgb, convertLinearToRgb } from '../../../imaging/color';
-import { cloneImage, type Plane, type RgbImage } from '../../../imaging/image';
+import type { Plane, RgbImage } from '../../../imaging/image';
+import { getMaskBox } from '../../../imaging/morphology';
 import { paintPolygons } from '../../../imaging/paint';
-import { addPlanes } from '../../../imaging/planeArithmetic';
+import { invertMask, multiplyPlanes, smoothstepPlane } from '../../../imaging/planeArithmetic';
+import { cropImage, pasteImage } from '../../../imaging/resample';
 import { EYES } from '../../../vision/faceLandmarks';
 import { createBrowHairs, getBrowShape } from '../../browHairs';
 import { measureHairColor } from '../../hairColor/hairPigment';
@@ -11,7 +13,7 @@ import { fillBackground } from './fillBackground';
 import { fillBody } from './fillBody';
 import { fillHead } from './fillHead';
 import { rasterizeHeadShape } from './layout';
-import type { PlateInput } from './PlateInput';
+import { cropPlateInput, type PlateInput } from './PlateInput';
 
 /** Pores add to the sensor noise on skin. */
 const SKIN_GRAIN_GAIN = 1.6;
@@ -48,18 +50,28 @@ function drawHiddenBrows(
   }
 }
 
-/** Returns the photo with a bald head, rebuilt from back to front. */
-export function removeHair(input: PlateInput, noise: Plane): RgbImage {
-  const { subject, head, keepsEars, grainLevels } = input;
-  const canvas = cloneImage(subject.image);
-  const headShape = rasterizeHeadShape(subject, head);
-  const filledBackground = fillBackground(canvas, input);
-  fillBody(canvas, input);
-
-  addGrain(canvas, noise, grainLevels, filledBackground);
-  const filledSkin = fillHead(canvas, input, headShape);
-  if (keepsEars) drawHiddenEars(canvas, subject, addPlanes(filledBackground, filledSkin));
-  addGrain(canvas, noise, SKIN_GRAIN_GAIN * grainLevels, filledSkin);
+function rebuildHead(canvas: RgbImage, input: PlateInput): void {
+  const filledSkin = fillHead(canvas, input, rasterizeHeadShape(input.subject, input.head));
+  if (input.keepsEars) drawHiddenEars(canvas, input.subject);
+  addGrain(canvas, input.noise, SKIN_GRAIN_GAIN * input.grainLevels, filledSkin);
   drawHiddenBrows(canvas, input, filledSkin);
-  return canvas;
+}
+
+/** Returns the photo with a bald head, rebuilt from back to front. Each stage works on its own crop. */
+export function removeHair(input: PlateInput): RgbImage {
+  const { removalDistanceCm, bodyMask, headShape } = input.layout;
+  const removed = smoothstepPlane(1, 0, removalDistanceCm);
+  const stages = [
+    { draw: fillBackground, area: removed, marginCm: 7 },
+    { draw: fillBody, area: multiplyPlanes(removed, bodyMask, invertMask(headShape)), marginCm: 5 },
+    { draw: rebuildHead, area: headShape, marginCm: 3 },
+  ];
+  let plate = input.subject.image;
+  for (const { draw, area, marginCm } of stages.filter(stage => getMaskBox(stage.area).width > 0)) {
+    const crop = cropPlateInput(input, area, marginCm);
+    const canvas = cropImage(plate, crop.box);
+    draw(canvas, crop.input);
+    plate = pasteImage(plate, canvas, crop.box);
+  }
+  return plate;
 }

@@ -3,7 +3,7 @@ import type { HairLayer, Occluder, Strands, StrandShading } from './Strands';
 
 const DEPTH_BIN_COUNT = 512;
 /** A pixel that lets less light through counts as opaque. */
-const MIN_TRANSMITTANCE = 0.02;
+const MIN_TRANSMITTANCE = 0.05;
 /** x and y of both ends, z, opacity, diffuse and specular. */
 const SEGMENT_STRIDE = 8;
 
@@ -66,6 +66,13 @@ function drawSegment(
   const firstMajor = Math.max(0, Math.ceil(Math.min(majorStart, majorEnd))) | 0;
   const majorLimit =
     Math.min(isSteep ? height : width, Math.ceil(Math.max(majorStart, majorEnd))) | 0;
+  const coverages = layer.coverage.data;
+  const diffuseSums = layer.diffuse.data;
+  const specularSums = layer.specular.data;
+  const depthSums = layer.depth.data;
+  const occluderDepths = occluder.depth.data;
+  const diffuse = segments[offset + 6];
+  const specular = segments[offset + 7];
   const z = segments[offset + 4];
   const opacity = Math.min(1, segments[offset + 5] * Math.sqrt(1 + slope * slope));
   for (let major = firstMajor; major < majorLimit; major++) {
@@ -82,11 +89,11 @@ function drawSegment(
       let weight = transmittance * opacity * (side === 0 ? 1 - fraction : fraction);
       if (transmittance - weight < MIN_TRANSMITTANCE) weight = transmittance;
       transmittances[index] = transmittance - weight;
-      if (z > occluder.depth.data[index]) weight *= 1 - occluder.alpha.data[index];
-      layer.coverage.data[index] += weight;
-      layer.diffuse.data[index] += weight * segments[offset + 6];
-      layer.specular.data[index] += weight * segments[offset + 7];
-      layer.depth.data[index] += weight * z;
+      if (z > occluderDepths[index]) weight *= 1 - occluder.alpha.data[index];
+      coverages[index] += weight;
+      diffuseSums[index] += weight * diffuse;
+      specularSums[index] += weight * specular;
+      depthSums[index] += weight * z;
     }
   }
 }

@@ -46,13 +46,11 @@ function createRidgeProfile(
 }
 
 export function createSky({ atmosphere, ridges }: World, noise: NoiseFunction2D): GetSkyColor {
-  const layers = ridges
-    .toReversed()
-    .map(ridge => ({
-      ridge,
-      profile: createRidgeProfile(ridge, noise),
-      albedo: parseLinearColor(ridge.hex),
-    }));
+  const layers = ridges.toReversed().map(ridge => ({
+    ridge,
+    profile: createRidgeProfile(ridge, noise),
+    albedo: parseLinearColor(ridge.hex),
+  }));
   const weatherHaze = 1 - Math.exp(-RIDGE_DISTANCE_M / atmosphere.visibilityM);
   return direction => {
     const [x, y] = direction;

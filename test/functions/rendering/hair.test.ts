@@ -1,0 +1,142 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { HAIR_COLOR_BY_ID, HAIR_COLORS } from '../../../contract/hairColors';
+import { getCut } from '../../../functions/src/catalog/allCuts';
+import {
+  convertRgbToLab,
+  getDeltaE2000,
+  parseHexColor,
+} from '../../../functions/src/imaging/color';
+import { samplePlane } from '../../../functions/src/imaging/image';
+import { dilateMask, erodeMask } from '../../../functions/src/imaging/morphology';
+import { multiplyPlanes } from '../../../functions/src/imaging/planeArithmetic';
+import { restyleHair } from '../../../functions/src/rendering/restyleHair';
+import { cropSubject, segmentSubject } from '../../../functions/src/rendering/subject';
+import { NOSE_AND_MOUTH } from '../../../functions/src/vision/faceLandmarks';
+import { getLandmarks } from '../../../functions/src/vision/faceMesh';
+import { projectToImage } from '../../../functions/src/vision/headFrame';
+import { segmentParts } from '../../../functions/src/vision/partMasks';
+import { getMaxDifference, getMeanLab, loadSelfieCrop, relabelPart } from './support';
+
+const MEDIAN_RANKS = [0.48, 0.52];
+
+let subject;
+
+beforeAll(async () => {
+  ({ subject } = await loadSelfieCrop());
+});
+
+function renderCut(cutId, target = subject, seed = 1) {
+  return restyleHair(target, { cut: getCut(cutId), color: null }, seed).image;
+}
+
+function expectRefusal(render, code) {
+  expect(render).toThrow(expect.objectContaining({ code }));
+}
+
+describe.each(['bob-with-bangs', 'quiff', 'afro', 'box-braids'])('the cut %s', cutId => {
+  let image;
+
+  beforeAll(() => {
+    image = renderCut(cutId);
+  });
+
+  test('leaves the nose and mouth unchanged', () => {
+    expect(getMaxDifference(subject.image, image, getLandmarks(subject.face, NOSE_AND_MOUTH))).toBe(
+      0,
+    );
+  });
+
+  test("has the color of the person's own hair", async () => {
+    const color = getMeanLab(image, (await segmentParts(image)).hair);
+    expect(getDeltaE2000(color, getMeanLab(subject.image, subject.masks.hair))).toBeLessThan(10);
+  });
+});
+
+test('the mask model sees a long cut as hair beside the neck', async () => {
+  const { x, y } = projectToImage(subject.frame, [8, -10, -3]);
+  expect(samplePlane((await segmentParts(renderCut('beach-waves'))).hair, x, y)).toBeGreaterThan(
+    0.5,
+  );
+});
+
+test('a short cut restores the background behind long hair', async () => {
+  const longHaired = await segmentSubject(renderCut('long-curls'), subject.face);
+  const area = [
+    [10, -3],
+    [11, -3],
+    [11, -6],
+    [10, -6],
+  ].map(([x, y]) => projectToImage(subject.frame, [x, y, -3]));
+  expect(getMaxDifference(subject.image, renderCut('buzz-cut', longHaired), area)).toBeLessThan(12);
+});
+
+test('equal seeds give equal images, so that a replayed request gets its first result', () => {
+  expect(
+    Buffer.from(renderCut('crew-cut').data).equals(Buffer.from(renderCut('crew-cut').data)),
+  ).toBe(true);
+});
+
+test('a cut is refused on a covered head', () => {
+  expectRefusal(
+    () => renderCut('quiff', relabelPart(subject, 'hair', 'clothes')),
+    'hair_not_visible',
+  );
+});
+
+test('a cut is refused when hair hides the eyes', () => {
+  expectRefusal(
+    () => renderCut('quiff', relabelPart(subject, 'faceSkin', 'hair')),
+    'hair_not_tied_back',
+  );
+});
+
+test('a tall cut is refused without room above the head', () => {
+  const top = Math.round(projectToImage(subject.frame, [0, 14, -3]).y);
+  const closeUp = cropSubject(subject, {
+    left: 0,
+    top,
+    width: subject.image.width,
+    height: subject.image.height - top,
+  });
+  expectRefusal(() => renderCut('afro', closeUp), 'framing_too_tight');
+});
+
+test('a color is refused on a bald head', () => {
+  expectRefusal(
+    () =>
+      restyleHair(
+        relabelPart(subject, 'hair', 'faceSkin'),
+        { cut: null, color: HAIR_COLORS[0] },
+        1,
+      ),
+    'hair_not_visible',
+  );
+});
+
+describe.each(['soft-black', 'copper', 'honey-blonde'])('the color %s', colorId => {
+  const color = HAIR_COLOR_BY_ID[colorId];
+  let image;
+
+  beforeAll(() => {
+    ({ image } = restyleHair(subject, { cut: null, color }, 1));
+  });
+
+  test('is within ΔE2000 12 of its chip', () => {
+    expect(
+      getDeltaE2000(
+        getMeanLab(image, subject.masks.hair, MEDIAN_RANKS),
+        convertRgbToLab(parseHexColor(color.hex)),
+      ),
+    ).toBeLessThan(12);
+  });
+
+  test('does not spill onto the wall', () => {
+    const wall = multiplyPlanes(
+      dilateMask(subject.masks.hair, 40),
+      erodeMask(subject.masks.background, 8),
+    );
+    expect(getDeltaE2000(getMeanLab(image, wall), getMeanLab(subject.image, wall))).toBeLessThan(
+      0.5,
+    );
+  });
+});
