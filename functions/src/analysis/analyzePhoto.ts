@@ -1,6 +1,7 @@
 import type { AnalyzeRequest, SelfieAnalysis, WardrobeCheck } from '../../../contract/analyze';
 import { decodePhoto } from '../imaging/codec';
-import { checkGarment, GARMENT_LONG_SIDE_PX } from '../wardrobe/checkGarment';
+import { checkGarment } from '../wardrobe/checkGarment';
+import { GARMENT_LONG_SIDE_PX } from '../wardrobe/extractGarment';
 import { analyzeSelfie, SELFIE_LONG_SIDE_PX } from './analyzeSelfie';
 
 export async function analyzePhoto(

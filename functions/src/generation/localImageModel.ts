@@ -1,11 +1,12 @@
 import { renderBestLook } from '../rendering/renderBestLook';
 import { renderHair } from '../rendering/renderHair';
 import { renderProfile } from '../rendering/renderProfile';
+import { renderTryOn } from '../rendering/tryOn/renderTryOn';
 import type { ImageModel } from './ImageModel';
 
 /** The renderers that run in this process. */
 export const localImageModel: ImageModel = {
-  async render({ request, photo, seed }) {
+  async render({ request, photo, garmentPhoto, seed }) {
     switch (request.kind) {
       case 'hair':
         return renderHair(photo, request.params, seed);
@@ -13,8 +14,9 @@ export const localImageModel: ImageModel = {
         return renderBestLook(photo, request.params, seed);
       case 'profile':
         return renderProfile(photo, request.params, seed);
-      default:
-        throw new Error(`request.kind ${request.kind} has no renderer`);
+      case 'tryOn':
+        if (!garmentPhoto) throw new Error('garmentPhoto is required when request.kind is tryOn');
+        return renderTryOn({ photo, garmentPhoto, category: request.params.category, seed });
     }
   },
 };

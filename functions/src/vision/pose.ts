@@ -93,3 +93,11 @@ export async function detectPose(image: RgbImage): Promise<Pose | null> {
   const [person] = await detectPeople(image, getEnclosingSquare(image));
   return person ? fitPose(image, getBodySquare(person.keypoints[0], person.keypoints[1])) : null;
 }
+
+export function translatePose({ landmarks, square }: Pose, deltaX: number, deltaY: number): Pose {
+  const translate = ({ x, y }: Point): Point => ({ x: x + deltaX, y: y + deltaY });
+  return {
+    landmarks: landmarks.map(landmark => ({ ...landmark, ...translate(landmark) })),
+    square: { ...square, center: translate(square.center) },
+  };
+}

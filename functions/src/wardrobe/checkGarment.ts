@@ -10,8 +10,6 @@ import { findColorName } from './namedColors';
 import { scoreColor } from './scoreColor';
 import { writeTweak } from './writeTweak';
 
-export const GARMENT_LONG_SIDE_PX = 640;
-
 const MIN_SUITS_SCORE = 0.35;
 const MAX_AVOID_SCORE = -0.35;
 

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../contract/errors';
 import type { Plane, RgbImage } from '../imaging/image';
 import { sumPlane } from '../imaging/planeArithmetic';
+import { resizeImage, scaleSize } from '../imaging/resample';
 import { findBodyPose, hasVisibleSkin } from '../vision/bodyPose';
 import { type FeatureMap, getFeatureMap } from '../vision/mobileNet';
 import { MASK_MODEL_SIZE, type PartMasks, segmentParts } from '../vision/partMasks';
@@ -8,6 +9,8 @@ import { detectPose, type Pose } from '../vision/pose';
 import { cutOutFromBackdrop } from './cutout/cutOutFromBackdrop';
 import { cutOutFromScene } from './cutout/cutOutFromScene';
 import { locateGarment } from './cutout/locateGarment';
+
+export const GARMENT_LONG_SIDE_PX = 640;
 
 const MIN_AREA_FRACTION = 0.02;
 
@@ -47,7 +50,12 @@ export function cutOutLooseGarment(
   masks: PartMasks,
   featureMap: FeatureMap,
 ): LooseGarment {
-  const productMask = cutOutFromBackdrop(photo);
+  const productMask = cutOutFromBackdrop(
+    resizeImage(
+      photo,
+      scaleSize(photo, Math.min(1, GARMENT_LONG_SIDE_PX / Math.max(photo.width, photo.height))),
+    ),
+  );
   return productMask
     ? { source: 'productShot', mask: productMask, featureMap }
     : {

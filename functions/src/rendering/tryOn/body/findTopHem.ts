@@ -1,0 +1,87 @@
+import { maxBy, median, range, sum } from 'es-toolkit';
+import { clamp, lerp } from '../../../imaging/math';
+import {
+  applyMedianFilter,
+  getLinearSpace,
+  interpolateSeries,
+  smoothSeries,
+} from '../../../imaging/series';
+import type { Outline } from '../outline';
+import { type Figure, getLevelY } from './Figure';
+
+// Ranges of levels.
+const TOP_SAMPLE_LEVELS = [0.2, 0.52];
+const BOTTOM_SAMPLE_LEVELS = [1.1, 1.45];
+const SEARCH_LEVELS = [0.4, 1.35];
+
+const COLUMN_COUNT = 40;
+const LEVELS_PER_BIN = 22;
+const BIN_COUNT = Math.ceil(256 / LEVELS_PER_BIN);
+/** The total variation distance between the two color histograms, below which they are one garment. */
+const MIN_COLOR_SEPARATION = 0.6;
+/** In torso lengths. */
+const MAX_HEM_DEVIATION = 0.09;
+
+/**
+ * Returns the y, for each x, at which the trousers or the skirt begin to show below the top.
+ * Returns null for a dress, or for two pieces of one color.
+ */
+export function findTopHem(figure: Figure, torso: Outline): ((x: number) => number) | null {
+  const { image, masks } = figure;
+  const { left, right } = torso(getLevelY(figure, 0.85));
+  const xs = getLinearSpace(0.04, 0.96, COLUMN_COUNT).map(fraction =>
+    Math.round(clamp(lerp(left, right, fraction), 0, image.width - 1)),
+  );
+  const getRows = (levels: number[]): number[] => {
+    const [startY, endY] = levels.map(level => Math.round(getLevelY(figure, level)));
+    return range(Math.min(startY, image.height - 20), Math.min(endY, image.height));
+  };
+  const getBin = (index: number): number =>
+    [0, 1, 2].reduce(
+      (bin, channel) =>
+        bin * BIN_COUNT + Math.floor(image.data[index * 3 + channel] / LEVELS_PER_BIN),
+      0,
+    );
+  const [topHistogram, bottomHistogram] = [TOP_SAMPLE_LEVELS, BOTTOM_SAMPLE_LEVELS].map(levels => {
+    const indices = getRows(levels)
+      .flatMap(y => xs.map(x => y * image.width + x))
+      .filter(index => masks.clothes.data[index] > 0.5);
+    const histogram = new Array<number>(BIN_COUNT ** 3).fill(0);
+    for (const index of indices) histogram[getBin(index)] += 1 / indices.length;
+    return histogram;
+  });
+
+  // A color that neither sample has, such as a belt's, counts as part of the lower garment.
+  const getTopEvidence = (index: number): number => {
+    if (masks.bodySkin.data[index] > 0.5) return 1;
+    const [top, bottom] = [topHistogram[getBin(index)], bottomHistogram[getBin(index)] + 0.0005];
+    return (masks.clothes.data[index] * (top - bottom)) / (top + bottom + 0.001);
+  };
+  const rows = getRows(SEARCH_LEVELS);
+  const centerX = xs[COLUMN_COUNT / 2];
+  const hasBareMidriff = rows.some(
+    y => y < figure.hipCenter.y && masks.bodySkin.data[y * image.width + centerX] > 0.9,
+  );
+  const separation =
+    sum(topHistogram.map((share, bin) => Math.abs(share - bottomHistogram[bin]))) / 2;
+  if (separation < MIN_COLOR_SEPARATION && !hasBareMidriff) return null;
+
+  const splitScores = xs.map(x => {
+    let score = 0;
+    return rows.map(y => (score += getTopEvidence(y * image.width + x)));
+  });
+  const findSplit = (scores: number[], candidateRows: number[]): number =>
+    maxBy(candidateRows, y => scores[y - rows[0]])!;
+  const medianY = median(splitScores.map(scores => findSplit(scores, rows)));
+  const nearbyRows = rows.filter(
+    y => Math.abs(y - medianY) <= MAX_HEM_DEVIATION * figure.torsoLengthPx,
+  );
+  const ys = smoothSeries(
+    applyMedianFilter(
+      splitScores.map(scores => findSplit(scores, nearbyRows)),
+      4,
+    ),
+    1,
+  );
+  return x => interpolateSeries(xs, ys, x);
+}

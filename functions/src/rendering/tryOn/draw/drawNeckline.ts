@@ -1,0 +1,46 @@
+import { blurPlane } from '../../../imaging/blur';
+import { createPlane, type RgbImage } from '../../../imaging/image';
+import { smoothstep } from '../../../imaging/math';
+import { visitPolygonPixels } from '../../../imaging/paint';
+import type { Point } from '../../../imaging/geometry';
+import { JOINT } from '../../../vision/pose';
+import type { Body } from '../body/Body';
+import { getTorsoPolygon } from '../body/bodyRegions';
+import { type Canvas, cutLayer, drawLayer } from './Layer';
+
+/** The lowest level at which skin is ever drawn: an ordinary neckline. Below it the old top stays. */
+export const MAX_NECKLINE_LEVEL = 0.17;
+/** In breadths. */
+const NECK_HALF_WIDTH = 0.165;
+const BLEND_SIGMA = 0.018;
+
+export function getNeckPolygon({ shoulderCenter, pose, breadthPx }: Body): Point[] {
+  const nose = pose.landmarks[JOINT.nose];
+  const topX = (nose.x + shoulderCenter.x) / 2;
+  const halfWidthPx = NECK_HALF_WIDTH * breadthPx;
+  return [
+    { x: topX - halfWidthPx, y: nose.y },
+    { x: topX + halfWidthPx, y: nose.y },
+    { x: shoulderCenter.x + 1.2 * halfWidthPx, y: shoulderCenter.y },
+    { x: shoulderCenter.x - 1.2 * halfWidthPx, y: shoulderCenter.y },
+  ];
+}
+
+/** Replaces the old collar and straps with skin, on the neck and the top of the shoulders. */
+export function drawNeckline(canvas: Canvas, skin: RgbImage): void {
+  const { body } = canvas;
+  const proximity = blurPlane(body.masks.clothes, BLEND_SIGMA * body.breadthPx).data;
+  const mask = createPlane(skin);
+  visitPolygonPixels(
+    skin,
+    [getTorsoPolygon(body, MAX_NECKLINE_LEVEL, 3), getNeckPolygon(body)],
+    0.7,
+    (index, coverage) => {
+      mask.data[index] =
+        coverage *
+        smoothstep(0.02, 0.22, proximity[index]) *
+        (1 - body.masks.background.data[index]);
+    },
+  );
+  drawLayer(canvas, cutLayer(canvas, skin, mask));
+}

@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+import { quantile } from 'simple-statistics';
+import { createNoise2D } from 'simplex-noise';
+import { blurPlane, blurWeighted } from '../../../imaging/blur';
+import { getLumaPlane } from '../../../imaging/color';
+import { computePlane, type Plane } from '../../../imaging/image';
+import { clamp, lerp, smoothstep } from '../../../imaging/math';
+import { erodeMask } from '../../../imaging/morphology';
+import { getWeightedMean } from '../../../imaging/planeArithmetic';
+import type { Random } from '../../../imaging/random';
+import { resizeImage, resizePlane, scaleSize } from '../../../imaging/resample';
+import type { Body } from '../body/Body';
+import { SIDES } from '../outline';
+
+/** The lighting is computed on a copy in which the body has this breadth. */
+const BREADTH_PX = 90;
+const FOLD_SIGMA_PX = { fine: 0.7, coarse: 6, print: 3 };
+/** In log luma: larger local changes are a print or a seam, not a fold. */
+const PRINT_CONTRAST_RANGE = [0.13, 0.24] as const;
+const WEAVE_CONTRAST_RANGE = [0.012, 0.025] as const;
+const BLACK_LEVEL = 0.12;
+const FOLD_GAIN = 0.9;
+const DRAPE = { amplitude: 0.045, widthPx: 13, lengthPx: 75 };
+const MAX_SIDE_GRADIENT = 0.1;
+const EXPOSURE_RANGE = [0.6, 0.985] as const;
+
+/** Returns the gain for new fabric at each pixel: exposure, side light and folds. */
+export function estimateLighting(body: Body, random: Random): Plane {
+  const scale = BREADTH_PX / body.breadthPx;
+  const luma = getLumaPlane(resizeImage(body.image, scaleSize(body.image, scale)));
+  const exposure = clamp(
+    0.1 +
+      quantile(
+        range(0, luma.data.length, 23).map(index => luma.data[index]),
+        0.98,
+      ),
+    ...EXPOSURE_RANGE,
+  );
+  const centerX = body.shoulderCenter.x * scale;
+  const sideGradient = estimateSideGradient(luma, resizePlane(body.masks.bodySkin, luma), centerX);
+  const { folds, confidence } = extractFolds(
+    luma,
+    erodeMask(resizePlane(body.masks.clothes, luma), 1),
+  );
+  const getNoise = createNoise2D(() => random.uniform());
+
+  const gains = computePlane(luma, (index, x, y) => {
+    const level = (y / scale - body.shoulderCenter.y) / body.torsoLengthPx;
+    const sway = getNoise(x / DRAPE.lengthPx, y / DRAPE.lengthPx + 100);
+    const drape =
+      DRAPE.amplitude *
+      smoothstep(0, 0.8, level) *
+      getNoise(x / DRAPE.widthPx + 0.6 * sway, y / DRAPE.lengthPx);
+    // Pockets and flies below the old top would show through a new top or dress.
+    const hemWeight = body.getTopHemY
+      ? smoothstep(-1, -5, y - body.getTopHemY(x / scale) * scale)
+      : 1;
+    const relief = lerp(
+      drape,
+      FOLD_GAIN * folds.data[index] + drape / 2,
+      confidence.data[index] * hemWeight,
+    );
+    return (
+      exposure *
+      (1 + sideGradient * clamp((x - centerX) / (0.6 * BREADTH_PX), -1, 1)) *
+      Math.exp(relief)
+    );
+  });
+  return resizePlane(gains, body.image);
+}
+
+function estimateSideGradient(luma: Plane, skin: Plane, centerX: number): number {
+  const [left, right] = SIDES.map(side =>
+    getWeightedMean(
+      luma,
+      computePlane(skin, (index, x) => (side * (x - centerX) > 0 ? skin.data[index] : 0)),
+    ),
+  );
+  return left * right > 0
+    ? clamp((right - left) / (right + left), -MAX_SIDE_GRADIENT, MAX_SIDE_GRADIENT)
+    : 0;
+}
+
+/** Band-passes the old clothes' log luma, which on plain fabric is the shading of its folds. */
+function extractFolds(luma: Plane, clothes: Plane): { folds: Plane; confidence: Plane } {
+  const logLuma = computePlane(luma, index => Math.log(luma.data[index] + BLACK_LEVEL));
+  const fine = blurWeighted(logLuma, clothes, FOLD_SIGMA_PX.fine);
+  const coarse = blurWeighted(logLuma, clothes, FOLD_SIGMA_PX.coarse);
+  const folds = computePlane(
+    luma,
+    index => clothes.data[index] * (fine.data[index] - coarse.data[index]),
+  );
+  const print = blurPlane(
+    computePlane(luma, index => smoothstep(...PRINT_CONTRAST_RANGE, Math.abs(folds.data[index]))),
+    FOLD_SIGMA_PX.print,
+  );
+  const weave = blurWeighted(
+    computePlane(luma, index => Math.abs(logLuma.data[index] - fine.data[index])),
+    clothes,
+    FOLD_SIGMA_PX.print,
+  );
+  const confidence = computePlane(
+    luma,
+    index =>
+      clothes.data[index] *
+      smoothstep(0.12, 0.01, print.data[index]) *
+      (1 - smoothstep(...WEAVE_CONTRAST_RANGE, weave.data[index])),
+  );
+  return { folds, confidence };
+}

@@ -1,0 +1,126 @@
+import { clamp, lerp, smoothstep } from '../../../imaging/math';
+import { getLinearSpace, interpolateSeries } from '../../../imaging/series';
+import type { Body } from '../body/Body';
+import { getLegSpan, getWaistY } from '../body/bodyRegions';
+import { getLevelY } from '../body/Figure';
+import type { Limb } from '../body/measureLimb';
+import { CROTCH_LEVEL } from '../body/measureTorso';
+import {
+  createOutline,
+  createSpan,
+  getCenter,
+  getEdge,
+  getHalfWidth,
+  type Outline,
+} from '../outline';
+import type { LowerPattern } from '../pattern/Pattern';
+import { drapeOutline } from './drapeOutline';
+import { extendOverOldSkirt } from './extendOverOldSkirt';
+import { COLUMN_POSITIONS, getCylinderShade, type Mesh, SOURCE_INSET, wrapPosition } from './Mesh';
+
+// In torso lengths.
+const ANKLE_OVERLAP = 0.05;
+const MIN_INSEAM = 0.16;
+const THIGH_BLEND_HEIGHT = 0.45;
+/** The least and the most room between a leg and its trouser leg, in breadths. */
+const LEG_EASE_RANGE = [0.02, 0.16];
+const ROW_COUNT = 56;
+
+export interface FittedLowerGarment {
+  meshes: Mesh[];
+  waistY: number;
+  hemY: number;
+  /** Photo pixels for each texture pixel. */
+  scale: number;
+}
+
+export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerGarment {
+  const [waistY, crotchY] = [getWaistY(body), getLevelY(body, CROTCH_LEVEL)];
+  const hemY = Math.max(getHemY(body, pattern, waistY), crotchY + MIN_INSEAM * body.torsoLengthPx);
+  const ys = getLinearSpace(waistY, hemY, ROW_COUNT);
+  const getSourceY = (y: number): number =>
+    pattern.kind === 'skirt'
+      ? interpolateSeries([waistY, hemY], [pattern.waistY, pattern.hemY + 2], y)
+      : interpolateSeries(
+          [waistY, crotchY, hemY],
+          [pattern.waistY, pattern.crotchY, pattern.hemY + 2],
+          y,
+        );
+  const getSourceSpan: Outline = y => pattern.outline(getSourceY(y));
+  const scale =
+    getHalfWidth(body.torso(body.hipCenter.y)) / getHalfWidth(getSourceSpan(body.hipCenter.y));
+
+  /** `side` is 0 for a skirt. A trouser leg has no free inner edge above the crotch. */
+  const createPanel = (source: Outline, target: Outline, side: number): Mesh =>
+    ys.map(y => {
+      const [sourceSpan, span] = [source(y), target(y)];
+      return COLUMN_POSITIONS.map(position => {
+        const freedom =
+          position * side < 0 ? smoothstep(-0.1, 0.1, (y - crotchY) / body.torsoLengthPx) : 1;
+        const wrapped = lerp(position, wrapPosition(position), freedom);
+        return {
+          source: {
+            x:
+              getCenter(sourceSpan) +
+              lerp(1, SOURCE_INSET, freedom) * position * getHalfWidth(sourceSpan),
+            y: getSourceY(y),
+          },
+          target: { x: getCenter(span) + wrapped * getHalfWidth(span), y },
+          shade: getCylinderShade(wrapped * freedom),
+          edgeDistancePx: Math.min(
+            y - waistY,
+            (1 - Math.abs(wrapped) * freedom) * getHalfWidth(span),
+          ),
+        };
+      });
+    });
+
+  if (pattern.kind === 'skirt') {
+    const outline = drapeOutline(body, waistY, hemY, y => scale * getHalfWidth(getSourceSpan(y)));
+    return { meshes: [createPanel(getSourceSpan, outline, 0)], waistY, hemY, scale };
+  }
+  const meshes = body.legs.map(leg => {
+    const source: Outline = y =>
+      createSpan(side =>
+        getEdge(side === leg.side ? getSourceSpan(y) : pattern.inseams(getSourceY(y)), leg.side),
+      );
+    return createPanel(
+      source,
+      fitTrouserLeg(body, leg, ys, y => scale * getHalfWidth(source(y))),
+      leg.side,
+    );
+  });
+  return { meshes, waistY, hemY, scale };
+}
+
+function getHemY(body: Body, { kind, length }: LowerPattern, waistY: number): number {
+  if (kind !== 'trousers') return extendOverOldSkirt(body, waistY + length * body.torsoLengthPx);
+  return (
+    Math.max(...body.legs.map(({ joints }) => joints[2].y)) + ANKLE_OVERLAP * body.torsoLengthPx
+  );
+}
+
+/** Returns one half of the hips, which continues down `leg` with the garment's own width. */
+function fitTrouserLeg(
+  body: Body,
+  leg: Limb,
+  ys: number[],
+  getGarmentHalfWidthPx: (y: number) => number,
+): Outline {
+  const [minEasePx, maxEasePx] = LEG_EASE_RANGE.map(ease => ease * body.breadthPx);
+  const spans = ys.map(y => {
+    const hips = body.torso(y);
+    const legSpan = getLegSpan(leg, y, 'bareRadiusPx');
+    const easePx = clamp(getGarmentHalfWidthPx(y) - getHalfWidth(legSpan), minEasePx, maxEasePx);
+    const depth = (y - getLevelY(body, CROTCH_LEVEL)) / body.torsoLengthPx;
+    return createSpan(side => {
+      const hipX = side === leg.side ? getEdge(hips, side) : getCenter(hips) + side;
+      return lerp(
+        hipX,
+        getEdge(legSpan, side) + side * easePx,
+        smoothstep(side === leg.side ? -0.15 : 0, THIGH_BLEND_HEIGHT, depth),
+      );
+    });
+  });
+  return createOutline(ys, spans, 1);
+}

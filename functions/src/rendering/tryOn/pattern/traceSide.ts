@@ -1,0 +1,105 @@
+import { maxBy, median, range } from 'es-toolkit';
+import { applyMedianFilter } from '../../../imaging/series';
+import { getEdge, type Side } from '../outline';
+import { type FlatGarment, getRowExtent } from './straightenGarment';
+
+// Lengths are fractions of the largest extent in the garment's upper half.
+const CUFF_STEP = { height: 0.16, minDepth: 0.1 };
+const MIN_ARMHOLE_DEPTH = 0.05;
+const MIN_SEAM_EXTENT = 0.3;
+/** The top and the bottom of a garment, as fractions of its height, hold no cuff above the hem. */
+const CUFF_SEARCH_RANGE = [0.12, 0.9];
+
+/** One half of an upper garment. Arrays have one entry for each row from `topY` down. */
+export interface SideTrace {
+  /** The silhouette's distance from the axis. */
+  extents: number[];
+  /** The side seam's distance from the axis, where a gap or the sleeve's end reveals it. */
+  seams: (number | null)[];
+  /** The row of the cuff's outer corner, if the silhouette shows a sleeve. */
+  cuffRow: number | null;
+  /** The row at which a sleeveless armhole ends, if the silhouette shows one. */
+  armholeRow: number | null;
+}
+
+export function traceSide(garment: FlatGarment, side: Side): SideTrace {
+  const { rows, centerX, topY, bottomY } = garment;
+  const ys = range(topY, bottomY + 1);
+  const extents = applyMedianFilter(
+    ys.map(y => side * (getEdge(getRowExtent(garment, y), side) - centerX)),
+    2,
+  );
+  const unitPx = Math.max(...extents.slice(0, extents.length / 2));
+  const centralExtents = ys.map(y => {
+    const run = rows[y].find(({ left, right }) => left <= centerX && centerX <= right);
+    return run ? side * (getEdge(run, side) - centerX) : 0;
+  });
+  const [firstRow, lastRow] = CUFF_SEARCH_RANGE.map(fraction => Math.round(fraction * ys.length));
+  const isGapRow = (row: number): boolean =>
+    row > firstRow &&
+    centralExtents[row] > MIN_SEAM_EXTENT * unitPx &&
+    extents[row] - centralExtents[row] > CUFF_STEP.minDepth * unitPx;
+  const gapRows = range(lastRow).filter(isGapRow);
+
+  const step = findCuffStep(extents, firstRow, lastRow, unitPx);
+  const hangsToHem = gapRows.length > 0.06 * ys.length && median(gapRows) > 0.4 * ys.length;
+  const cuffRow = step?.cuffRow ?? (hangsToHem ? findLowestCorner(extents) : null);
+  return {
+    extents,
+    seams: centralExtents.map((extent, row) =>
+      isGapRow(row) || (step && row >= step.endRow && extent > 0) ? extent : null,
+    ),
+    cuffRow,
+    armholeRow: findArmhole(extents, unitPx),
+  };
+}
+
+/** Returns the row of the silhouette's lower outer corner. */
+export function findLowestCorner(extents: number[]): number {
+  return maxBy(range(extents.length), row => extents[row] + 0.6 * row)!;
+}
+
+/** A sleeve that ends above the hem leaves a sudden inward step in the silhouette. */
+function findCuffStep(
+  extents: number[],
+  firstRow: number,
+  lastRow: number,
+  unitPx: number,
+): { cuffRow: number; endRow: number } | null {
+  const heightPx = Math.round(CUFF_STEP.height * unitPx);
+  const getDrop = (row: number): number =>
+    extents[row - heightPx] - extents[Math.min(row, extents.length - 1)];
+  // A curved hem keeps narrowing below the step, and a side seam does not.
+  const getDepth = (row: number): number => getDrop(row) - Math.max(0, getDrop(row + heightPx));
+  const endRow = maxBy(
+    range(firstRow + heightPx, lastRow).filter(row => extents[row] > MIN_SEAM_EXTENT * unitPx),
+    getDepth,
+  );
+  if (endRow === undefined || getDepth(endRow) < CUFF_STEP.minDepth * unitPx) return null;
+  const seamExtent = extents[endRow] + 0.5 * getDrop(endRow);
+  const sleeveRows = range(endRow).filter(row => extents[row] >= seamExtent);
+  return { cuffRow: maxBy(sleeveRows, row => extents[row] + 0.4 * row)!, endRow };
+}
+
+/** An armhole is a concavity between the strap and the widest row of the chest. */
+function findArmhole(extents: number[], unitPx: number): number | null {
+  const strapRow = Math.round(0.22 * unitPx);
+  const getDepth = (endRow: number): number =>
+    Math.max(
+      ...range(strapRow, endRow, 3).map(
+        row =>
+          extents[strapRow] +
+          ((extents[endRow] - extents[strapRow]) * (row - strapRow)) / (endRow - strapRow) -
+          extents[row],
+      ),
+    );
+  const candidateRows = range(
+    2 * strapRow,
+    Math.round(Math.min(1.9 * unitPx, 0.7 * extents.length)),
+    3,
+  );
+  const armpitRow = maxBy(candidateRows, row => getDepth(row) - 0.03 * row);
+  return armpitRow !== undefined && getDepth(armpitRow) > MIN_ARMHOLE_DEPTH * unitPx
+    ? armpitRow
+    : null;
+}
