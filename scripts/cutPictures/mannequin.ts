@@ -7,6 +7,7 @@ import {
   type Size,
 } from '../../functions/src/imaging/image';
 import { clamp, smoothstep } from '../../functions/src/imaging/math';
+import { createVector, movePoint, type Vector3 } from '../../functions/src/imaging/vector';
 import {
   AVERAGE_SKULL_RADII_CM,
   getAverageHairlineRad,
@@ -17,13 +18,10 @@ import {
   SKULL_CENTER_CM,
 } from '../../functions/src/rendering/haircut/head';
 import type { Occluder } from '../../functions/src/rendering/haircut/strands/Strands';
-import { movePoint } from '../../functions/src/rendering/movePoint';
 import {
   convertToHeadSpace,
-  createVector,
   type HeadFrame,
   projectToImage,
-  type Vector3,
 } from '../../functions/src/vision/headFrame';
 
 const PIXELS_PER_CM = 20;

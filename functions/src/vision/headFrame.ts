@@ -1,8 +1,7 @@
 import { vec3 } from 'gl-matrix';
+import { createVector, type Vector3 } from '../imaging/vector';
 import { LANDMARK } from './faceLandmarks';
 import type { Face, Landmark } from './faceMesh';
-
-export type Vector3 = [number, number, number];
 
 /** Distances and positions on MediaPipe's canonical face, in centimeters. */
 const CANONICAL_HEIGHT_CM = 17.66;
@@ -36,10 +35,6 @@ export interface HeadAngles {
   pitchDeg: number;
   /** Positive counterclockwise. */
   rollDeg: number;
-}
-
-export function createVector(): Vector3 {
-  return [0, 0, 0];
 }
 
 export function getHeadFrame({ landmarks }: Face): HeadFrame {

@@ -27,7 +27,7 @@ const MIN_LUMINANCE = 0.005;
 const BLACK_LEVEL = 0.0005;
 
 /** A head of hair is duller than its swatch; at the full value it looks painted. */
-const DYE_SATURATION = 0.88;
+const DYE_SATURATION = 0.83;
 const DYE_BRIGHTNESS = 0.8;
 
 function getHairAreaCm2({ masks, frame }: Subject): number {

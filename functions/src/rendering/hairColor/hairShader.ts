@@ -11,7 +11,7 @@ const TINTED_HIGHLIGHT_GAIN = 1.1;
 /** Light hair scatters light into its own shadows, which lowers its contrast. */
 const CONTRAST_EXPONENTS = { dark: 1.15, light: 1 };
 /** Light in the shadows has crossed several fibers, so absorbed channels fall faster. */
-const SHADOW_SATURATION = 0.14;
+const SHADOW_SATURATION = 0.09;
 /** Weaker reflections than this are suppressed; otherwise dark hair turns gray all over. */
 const SHEEN_KNEE = 0.9;
 const HIGHLIGHT_KNEE = 0.55;

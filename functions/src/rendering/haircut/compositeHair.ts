@@ -9,17 +9,20 @@ import type { PhotoLighting } from '../photoLighting';
 import { shadeSkin } from './plate/shadeSkin';
 import type { Hair } from './renderHairLayer';
 
-const GAP_SIGMA_CM = 0.35;
-const GAP_DARKENING_PER_CM = 0.7;
+/** The scales of the contact shadow and of the gaps: between bundles, and between locks. */
+const SIGMA_CM = { near: 0.35, far: 1.1 };
+const GAP_DARKENING_PER_CM = { near: 0.6, far: 0.2 };
 /** Hair that turns toward the face and neck receives less light. */
 const INNER_SHADE = { sigmaCm: 1.3, strength: 1.35 };
-const SHADOW_SIGMA_CM = 1.1;
+
 const SHADOW_STRENGTH = { near: 0.26, far: 0.36 };
 const SHADOW_DROP_CM = 0.35;
 
 /** The shade of the roots that lie under the strands. */
 const SCALP_SHADE = 0.33;
 const STUBBLE_CONTRAST = 0.55;
+
+type BlurredPlanes = Record<keyof typeof SIGMA_CM, Float32Array>;
 
 export interface CompositeInput {
   /** The person without hair. */
@@ -37,27 +40,39 @@ export interface CompositeInput {
   noise: Plane;
 }
 
+function blurAtBothScales(plane: Plane, pixelsPerCm: number): BlurredPlanes {
+  return {
+    near: blurPlane(plane, SIGMA_CM.near * pixelsPerCm).data,
+    far: blurPlane(plane, SIGMA_CM.far * pixelsPerCm).data,
+  };
+}
+
 /** Returns the factor from the premultiplied layer to shade. An unsharp mask of depth darkens the gaps between locks. */
-function getShadeGains({ hair, skin, pixelsPerCm }: CompositeInput, blurredCoverage: Plane): Plane {
+function getShadeGains(
+  { hair, skin, pixelsPerCm }: CompositeInput,
+  blurredCoverage: BlurredPlanes,
+): Plane {
   const nearbySkin = blurPlane(
     multiplyPlanes(skin, invertMask(hair.coverage)),
     INNER_SHADE.sigmaCm * pixelsPerCm,
   ).data;
   const dropOffset = Math.round(INNER_SHADE.sigmaCm * pixelsPerCm) * skin.width;
-  const blurredDepth = blurPlane(hair.depth, GAP_SIGMA_CM * pixelsPerCm).data;
+  const blurredDepth = blurAtBothScales(hair.depth, pixelsPerCm);
   const gains = createPlane(hair.coverage);
   for (let index = 0; index < gains.data.length; index++) {
     const coverage = hair.coverage.data[index];
     if (coverage < 1e-3) continue;
-    const recessCm =
-      (hair.depth.data[index] / coverage - blurredDepth[index] / blurredCoverage.data[index]) /
+    const depthPx = hair.depth.data[index] / coverage;
+    const nearRecessPx = depthPx - blurredDepth.near[index] / blurredCoverage.near[index];
+    const farRecessPx = depthPx - blurredDepth.far[index] / blurredCoverage.far[index];
+    const darkening =
+      (GAP_DARKENING_PER_CM.near * nearRecessPx + GAP_DARKENING_PER_CM.far * farRecessPx) /
       pixelsPerCm;
     const innerGain = Math.max(
       0.2,
       1 - INNER_SHADE.strength * nearbySkin[Math.max(0, index - dropOffset)],
     );
-    gains.data[index] =
-      (innerGain * clamp(1 - GAP_DARKENING_PER_CM * recessCm * coverage, 0.45, 1.25)) / coverage;
+    gains.data[index] = (innerGain * clamp(1 - darkening * coverage, 0.28, 1.3)) / coverage;
   }
   return gains;
 }
@@ -65,14 +80,14 @@ function getShadeGains({ hair, skin, pixelsPerCm }: CompositeInput, blurredCover
 function drawShadow(
   canvas: RgbImage,
   { hair, shadowReceiver, pixelsPerCm }: CompositeInput,
-  nearCoverage: Plane,
+  blurredCoverage: BlurredPlanes,
 ): void {
-  const farCoverage = blurPlane(hair.coverage, SHADOW_SIGMA_CM * pixelsPerCm).data;
+  const { near: nearCoverage, far: farCoverage } = blurredCoverage;
   const dropOffset = Math.round(SHADOW_DROP_CM * pixelsPerCm) * canvas.width;
   const gains = createPlane(canvas);
   for (let index = 0; index < farCoverage.length; index++) {
     const occlusion =
-      SHADOW_STRENGTH.near * nearCoverage.data[index] +
+      SHADOW_STRENGTH.near * nearCoverage[index] +
       SHADOW_STRENGTH.far * farCoverage[index < dropOffset ? index : index - dropOffset];
     gains.data[index] = 1 - occlusion * shadowReceiver.data[index];
   }
@@ -123,7 +138,7 @@ export function compositeHair(input: CompositeInput): RgbImage {
   const { plate, hair, hairColor, lighting, pixelsPerCm, noise } = input;
   const canvas = cloneImage(plate);
   const shadeHair = createHairShader(hairColor, lighting.lightColor);
-  const blurredCoverage = blurPlane(hair.coverage, GAP_SIGMA_CM * pixelsPerCm);
+  const blurredCoverage = blurAtBothScales(hair.coverage, pixelsPerCm);
   drawShadow(canvas, input, blurredCoverage);
   drawScalp(canvas, hair.scalpDensity, noise, shadeHair);
   drawStrands(canvas, input, getShadeGains(input, blurredCoverage), noise, shadeHair);

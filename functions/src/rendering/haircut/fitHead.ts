@@ -1,9 +1,10 @@
 import { meanBy } from 'es-toolkit';
 import { type Plane, samplePlane } from '../../imaging/image';
 import { clamp, lerp, smoothstep } from '../../imaging/math';
+import type { Vector3 } from '../../imaging/vector';
 import { EYES } from '../../vision/faceLandmarks';
 import { getLandmarks } from '../../vision/faceMesh';
-import { convertToHeadSpace, projectToImage, type Vector3 } from '../../vision/headFrame';
+import { convertToHeadSpace, projectToImage } from '../../vision/headFrame';
 import type { Subject } from '../subject';
 import {
   AVERAGE_SKULL_RADII_CM,

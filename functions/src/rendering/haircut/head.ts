@@ -1,5 +1,6 @@
 import { lerp } from '../../imaging/math';
-import type { HeadFrame, Vector3 } from '../../vision/headFrame';
+import type { Vector3 } from '../../imaging/vector';
+import type { HeadFrame } from '../../vision/headFrame';
 
 export const SKULL_CENTER_CM: Vector3 = [0, 4.6, -3.6];
 export const AVERAGE_SKULL_RADII_CM: Vector3 = [7.7, 8.9, 10];

@@ -1,12 +1,8 @@
 import { range } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 import type { Point } from '../../imaging/geometry';
-import {
-  convertToHeadSpace,
-  createVector,
-  projectToImage,
-  type Vector3,
-} from '../../vision/headFrame';
+import { createVector, type Vector3 } from '../../imaging/vector';
+import { convertToHeadSpace, projectToImage } from '../../vision/headFrame';
 import { getScalpPosition, getViewAxis, type Head, SKULL_CENTER_CM } from './head';
 
 const OUTLINE_POINT_COUNT = 64;

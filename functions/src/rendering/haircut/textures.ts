@@ -30,7 +30,7 @@ export interface Texture {
   gloss: number;
   /** Scales the number of strands. Tight bundles are opaque with fewer. */
   strandScale?: number;
-  curl?: Curl;
+  curl: Curl;
   /** Makes each lock a rope of this many guides: 1 for locs, 2 for twists, 3 for braids. */
   plyCount?: number;
 }
@@ -102,15 +102,15 @@ export const TEXTURES: Record<TextureId, Texture> = {
   },
   curly: {
     lockCount: 190,
-    clumping: 0.88,
-    disorderCm: 0.85,
-    spreadCm: 0.13,
-    frizzCm: 0.1,
-    flyawayRate: 0.16,
+    clumping: 0.79,
+    disorderCm: 0.8,
+    spreadCm: 0.18,
+    frizzCm: 0.13,
+    flyawayRate: 0.25,
     taperCm: 2.5,
-    gloss: 0.7,
-    strandScale: 0.7,
-    curl: { radiusCm: 0.72, wavelengthCm: 4.2, rampCm: 4, phaseScope: 'lock' },
+    gloss: 0.75,
+    strandScale: 0.5,
+    curl: { radiusCm: 0.7, wavelengthCm: 3.9, rampCm: 5, phaseScope: 'lock' },
   },
   coily: {
     lockCount: 420,
@@ -133,7 +133,7 @@ export const TEXTURES: Record<TextureId, Texture> = {
     flyawayRate: 0.01,
     taperCm: 1.5,
     gloss: 0.7,
-    strandScale: 0.42,
+    strandScale: 0.34,
     curl: { radiusCm: 0.27, wavelengthCm: 2.4, rampCm: 0.5, phaseScope: 'lock' },
   },
   twists: {
@@ -146,7 +146,7 @@ export const TEXTURES: Record<TextureId, Texture> = {
     flyawayRate: 0.015,
     taperCm: 0.5,
     gloss: 0.55,
-    strandScale: 0.45,
+    strandScale: 0.36,
     curl: { radiusCm: 0.24, wavelengthCm: 2.2, rampCm: 0.5, phaseScope: 'lock' },
   },
   locs: {
@@ -159,7 +159,7 @@ export const TEXTURES: Record<TextureId, Texture> = {
     flyawayRate: 0.02,
     taperCm: 0.5,
     gloss: 0.3,
-    strandScale: 0.4,
+    strandScale: 0.33,
     curl: { radiusCm: 0.09, wavelengthCm: 1.5, rampCm: 0.5, phaseScope: 'lock' },
   },
 };

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { BangsId, DrapedGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { getScalpPosition, type Head, SKULL_CENTER_CM } from '../head';
 import { getPartingSide } from './parting';
 import type { LockVariation, Path } from './path';

@@ -1,6 +1,6 @@
 import type { CombedGroom, RadialGroom } from '../../../catalog/Cut';
 import { lerp, smoothstep } from '../../../imaging/math';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { type Head, SKULL_CENTER_CM } from '../head';
 
 const EAR_TOP_HEIGHT_CM = 3.3;

@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 import type { CombedGroom, DrapedGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { createVector, type Vector3 } from '../../../imaging/vector';
 import { getScalpPosition, type Head } from '../head';
 import { getClippedDensity, getClippedLengthCm, getTopWeight } from './clipping';
 import { CROWN_ARC_CM, traceDrapedPath } from './draped';

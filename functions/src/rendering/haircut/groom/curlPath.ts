@@ -1,11 +1,12 @@
 import { vec3 } from 'gl-matrix';
-import { smoothstep } from '../../../imaging/math';
+import { clamp, smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
-import { movePoint } from '../../movePoint';
+import { createVector, movePoint, type Vector3 } from '../../../imaging/vector';
 import { SKULL_CENTER_CM } from '../head';
 import type { Curl } from '../textures';
 import { getTangent, type Path } from './path';
+
+const ROOT_BLEND_POINT_COUNT = 4;
 
 export interface CurlVariation {
   phaseRad: number;
@@ -60,5 +61,25 @@ export function curlPath(path: Path, curl: Curl, variation: CurlVariation, isBra
       radiusCm * (isBraid ? 0.6 * Math.sin(2 * phaseRad) : Math.sin(phaseRad)),
     );
     return result;
+  });
+}
+
+/** Gives each point of `path` the displacement of the nearest point of its lock, so that a ringlet stays in phase. */
+export function followLockCurl(path: Path, lockPath: Path, curledLockPath: Path): Path {
+  const [tangent, offset, nextOffset] = [createVector(), createVector(), createVector()];
+  const lockStepCm = vec3.distance(lockPath[0], lockPath[1]);
+  let lockPosition = 0;
+  return path.map((point, index) => {
+    const nearIndex = Math.round(lockPosition);
+    const advanceCm = vec3.dot(
+      vec3.subtract(offset, point, lockPath[nearIndex]),
+      getTangent(tangent, lockPath, nearIndex),
+    );
+    lockPosition = clamp(nearIndex + advanceCm / lockStepCm, 0, lockPath.length - 1.001);
+    const start = Math.floor(lockPosition);
+    vec3.subtract(offset, curledLockPath[start], lockPath[start]);
+    vec3.subtract(nextOffset, curledLockPath[start + 1], lockPath[start + 1]);
+    vec3.lerp(offset, offset, nextOffset, lockPosition - start);
+    return movePoint(point, offset, Math.min(1, index / ROOT_BLEND_POINT_COUNT));
   });
 }

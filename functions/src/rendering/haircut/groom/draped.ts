@@ -1,8 +1,7 @@
 import { vec3 } from 'gl-matrix';
 import type { DrapedGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
-import { movePoint } from '../../movePoint';
+import { createVector, movePoint, type Vector3 } from '../../../imaging/vector';
 import {
   createDirection,
   getScalpPosition,

@@ -2,10 +2,10 @@ import { groupBy, maxBy, range } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 import { lerp, smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { createVector, type Vector3 } from '../../../imaging/vector';
 import { createDirection, getHairlineDistanceCm, HAIRLINE_FEATHER_CM, type Head } from '../head';
 import type { Texture } from '../textures';
-import { createCurlVariation, curlPath, type CurlVariation } from './curlPath';
+import { createCurlVariation, curlPath, followLockCurl } from './curlPath';
 import {
   getTangent,
   type LockVariation,
@@ -19,7 +19,7 @@ const SCALP_AREA_FRACTION = 0.55;
 /** The back of the head is mostly hidden, so only this fraction of its guides is generated. */
 const REAR_GUIDE_FRACTION = 0.5;
 const MAX_STEP_CM = 0.7;
-const STEPS_PER_CURL = 8;
+const STEPS_PER_CURL = 10;
 const MIN_STEP_CM = 0.13;
 const BRAID_PLY_COUNT = 3;
 /** Standard deviations of the log brightness, and of the highlight's position. */
@@ -37,7 +37,7 @@ export interface Guide {
 interface Lock extends Omit<Guide, 'density'> {
   root: Vector3;
   variation: LockVariation;
-  curlVariation?: CurlVariation;
+  curledPath: Path;
 }
 
 export interface GuideInput {
@@ -68,11 +68,21 @@ function traceEvenPath(
   root: Vector3,
   variation: LockVariation,
 ): Path {
-  const curlStepCm = Math.max(
-    MIN_STEP_CM,
-    (texture.curl?.wavelengthCm ?? Infinity) / STEPS_PER_CURL,
-  );
+  const curlStepCm = Math.max(MIN_STEP_CM, texture.curl.wavelengthCm / STEPS_PER_CURL);
   return resamplePath(generator.tracePath(root, variation), Math.min(MAX_STEP_CM, curlStepCm));
+}
+
+/** Returns one curled copy of `path` for each ply, evenly spaced in phase. */
+function curlPlies({ texture: { curl, plyCount = 1 }, random }: GuideInput, path: Path): Path[] {
+  const variation = createCurlVariation(curl, random);
+  return range(plyCount).map(plyIndex =>
+    curlPath(
+      path,
+      curl,
+      { ...variation, phaseRad: variation.phaseRad + (2 * Math.PI * plyIndex) / plyCount },
+      plyCount === BRAID_PLY_COUNT,
+    ),
+  );
 }
 
 function createLock(input: GuideInput, root: Vector3): Lock {
@@ -83,11 +93,12 @@ function createLock(input: GuideInput, root: Vector3): Lock {
     random.normal(texture.disorderCm),
   ];
   const variation = { length: random.uniform(), height: random.normal(1), strayCm };
+  const path = traceEvenPath(input, root, variation);
   return {
     root,
     variation,
-    path: traceEvenPath(input, root, variation),
-    curlVariation: texture.curl && createCurlVariation(texture.curl, random),
+    path,
+    curledPath: curlPlies(input, path)[0],
     logTone: random.normal(TONE_SIGMA.lock),
     highlightShift: random.normal(HIGHLIGHT_SHIFT_SIGMA),
   };
@@ -106,7 +117,7 @@ function clumpPath(path: Path, lockPath: Path, clumping: number): void {
       point,
       point,
       offset,
-      clumping * (0.75 * smoothstep(0, 0.4, progress) + 0.25 * progress),
+      clumping * (0.9 * smoothstep(0, 0.3, progress) + 0.1 * progress),
     );
   });
 }
@@ -116,15 +127,10 @@ function createGuide(
   lock: Lock,
   root: Vector3,
   path: Path,
-  curlVariation?: CurlVariation,
 ): Guide {
-  const { curl, plyCount } = texture;
   return {
-    path:
-      curl && curlVariation
-        ? curlPath(path, curl, curlVariation, plyCount === BRAID_PLY_COUNT)
-        : path,
-    density: plyCount
+    path,
+    density: texture.plyCount
       ? 1
       : generator.getDensity(root) *
         lerp(0.2, 1, smoothstep(...HAIRLINE_FEATHER_CM, getHairlineDistanceCm(head, root))),
@@ -133,34 +139,18 @@ function createGuide(
   };
 }
 
-function createPlyGuides(input: GuideInput, lock: Lock, plyCount: number): Guide[] {
-  const { curlVariation } = lock;
-  return range(plyCount).map(plyIndex =>
-    createGuide(
-      input,
-      lock,
-      lock.root,
-      lock.path,
-      curlVariation && {
-        ...curlVariation,
-        phaseRad: curlVariation.phaseRad + (2 * Math.PI * plyIndex) / plyCount,
-      },
-    ),
-  );
-}
-
 function createLooseGuide(input: GuideInput, lock: Lock, root: Vector3): Guide {
   const { texture, random } = input;
   const path = traceEvenPath(input, root, {
     ...lock.variation,
     height: lock.variation.height + random.normal(0.7),
   });
-  clumpPath(path, lock.path, texture.clumping * random.uniform(0.6, 1.2));
-  const curlVariation =
-    texture.curl?.phaseScope === 'guide'
-      ? createCurlVariation(texture.curl, random)
-      : lock.curlVariation;
-  return createGuide(input, lock, root, path, curlVariation);
+  clumpPath(path, lock.path, texture.clumping ** random.uniform(0.7, 1.8));
+  const curledPath =
+    texture.curl.phaseScope === 'guide'
+      ? curlPlies(input, path)[0]
+      : followLockCurl(path, lock.path, lock.curledPath);
+  return createGuide(input, lock, root, curledPath);
 }
 
 export function generateGuides(input: GuideInput): Guide[] {
@@ -171,7 +161,10 @@ export function generateGuides(input: GuideInput): Guide[] {
     random,
   } = input;
   const locks = sampleRoots(head, input.lockCount, random).map(root => createLock(input, root));
-  if (plyCount) return locks.flatMap(lock => createPlyGuides(input, lock, plyCount));
+  if (plyCount)
+    return locks.flatMap(lock =>
+      curlPlies(input, lock.path).map(path => createGuide(input, lock, lock.root, path)),
+    );
   const locksBySection = groupBy(locks, lock => generator.getSection(lock.root));
   return sampleRoots(head, input.guideCount, random)
     .filter(root => root[2] > -0.5 || random.uniform() < REAR_GUIDE_FRACTION)

@@ -1,5 +1,5 @@
 import { lerp, smoothstep } from '../../../imaging/math';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import type { Head } from '../head';
 
 const WOBBLE_AMPLITUDE_CM = 0.04;

@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
+import { createVector, type Vector3 } from '../../../imaging/vector';
 
 /** A polyline from root to tip, in head space. */
 export type Path = Vector3[];

@@ -84,7 +84,9 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
   const mask = computePlane(nearHair, (index, x, y) => {
     // The jaw counts as body, so that the smoothing below closes the notch between it and the neck.
     const isAboveJaw = y < neck.y - JAW_HEIGHT_CM * pixelsPerCm;
-    const headPart = isAboveJaw ? masks.faceSkin.data[index] + masks.accessories.data[index] : 0;
+    const headPart =
+      (isAboveJaw ? masks.faceSkin.data[index] : 0) +
+      (y < neck.y + pixelsPerCm ? masks.accessories.data[index] : 0);
     const visible = 1 - masks.background.data[index] - masks.hair.data[index] - headPart;
     if (nearHair.data[index] === 0) return smoothstep(0.2, 0.8, visible);
     const offsetCm = Math.abs(x - neck.x) / pixelsPerCm;

@@ -18,6 +18,8 @@ import { type BodyShape, estimateBodyShape } from './bodyShape';
 
 /** Ears lie between these heights in head space. */
 const EAR_RANGE_CM = { bottom: -4, top: 4.6 };
+/** Strands that only graze the cheek are hidden; they would show as detached spots. */
+const CHEEK_CLEARANCE_CM = 1.3;
 const EAR_DEPTH_CM = -3.6;
 
 /** What is kept, removed and rebuilt. The planes have the size of the reduced subject. */
@@ -81,9 +83,9 @@ function createDepthMap({ face }: Subject, head: Head, headMask: Plane): Plane {
       projectToImage(head.frame, getScalpPosition(head, direction)).z +
       0.4 * head.frame.pixelsPerCm;
     return lerp(
-      faceDepth.data[index],
+      faceDepth.data[index] - CHEEK_CLEARANCE_CM * head.frame.pixelsPerCm,
       skullDepth,
-      Math.max(smoothstep(-0.3, 0, direction[1]), smoothstep(0.5, 0.3, direction[2])),
+      Math.max(smoothstep(-0.3, 0, direction[1]), smoothstep(0.35, 0.15, direction[2])),
     );
   });
 }

@@ -3,8 +3,7 @@ import { createNoise2D, type NoiseFunction2D } from 'simplex-noise';
 import { computeRgb, getLuminance, type Rgb } from '../../../imaging/color';
 import { lerp, smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
-import { createVector, type Vector3 } from '../../../vision/headFrame';
-import { movePoint } from '../../movePoint';
+import { createVector, movePoint, type Vector3 } from '../../../imaging/vector';
 import {
   type Material,
   mixColors,

@@ -1,5 +1,5 @@
 import { chunk, partition } from 'es-toolkit';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import type { Solid } from '../world/World';
 
 const MIN_HIT_DISTANCE_M = 1e-3;

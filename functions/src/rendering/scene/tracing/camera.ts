@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { CAMERA_HEIGHT_M } from '../world/World';
 
 export const CAMERA_POSITION: Vector3 = [0, CAMERA_HEIGHT_M, 0];

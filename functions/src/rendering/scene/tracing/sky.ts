@@ -1,7 +1,7 @@
 import type { NoiseFunction2D } from 'simplex-noise';
 import type { Rgb } from '../../../imaging/color';
 import { lerp, smoothstep } from '../../../imaging/math';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import {
   type Atmosphere,
   mixColors,

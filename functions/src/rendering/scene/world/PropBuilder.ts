@@ -1,6 +1,6 @@
 import { clamp } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import type { Conditions } from '../SceneRequest';
 import { parseLinearColor, type PointLight, scaleColor, type World } from './World';
 

@@ -1,6 +1,6 @@
 import { convertRgbToLinear, parseHexColor, type Rgb } from '../../../imaging/color';
 import { lerp } from '../../../imaging/math';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 
 /** World space is in meters: x right, y up, and z away from the camera, which stands at the origin. */
 export const CAMERA_HEIGHT_M = 1.4;

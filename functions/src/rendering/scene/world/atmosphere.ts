@@ -1,6 +1,6 @@
 import { vec3 } from 'gl-matrix';
 import { getLuminance, type Rgb } from '../../../imaging/color';
-import { createVector } from '../../../vision/headFrame';
+import { createVector } from '../../../imaging/vector';
 import type { Conditions } from '../SceneRequest';
 import { type Atmosphere, mixColors, parseLinearColor, scaleColor } from './World';
 

@@ -1,4 +1,4 @@
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { DARK_METAL_HEX, PropBuilder, WARM_LIGHT_HEX } from './PropBuilder';
 
 const FACADE_HEXES = ['#A9694E', '#D8C8AE', '#8E5A48', '#C9B79F', '#9A9690', '#E4DACA'];

@@ -1,4 +1,4 @@
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { LEAF_HEXES } from './natureProps';
 import { DARK_METAL_HEX, PropBuilder, WARM_LIGHT_HEX, WOOD_HEXES } from './PropBuilder';
 

@@ -1,5 +1,5 @@
 import type { Season } from '../../../catalog/Cut';
-import type { Vector3 } from '../../../vision/headFrame';
+import type { Vector3 } from '../../../imaging/vector';
 import { PropBuilder } from './PropBuilder';
 
 const BARK_HEXES = ['#5A4634', '#6E5A46', '#46382C'];
