@@ -21,7 +21,6 @@ function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
     testMatch: testPatterns.map(pattern => `<rootDir>/test/${pattern}.test.{ts,tsx}`),
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setUp.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -99,7 +99,7 @@ export function GenerationLayout({
             </View>
           </>
         )}
-        <View style={styles.topScrim}>
+        <View style={isFullBleed && styles.topScrim}>
           <GradientView colors={gradients.photoTop} direction="vertical" />
           <Header
             title={title}
@@ -145,7 +145,7 @@ export function GenerationLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.photoPage },
   photoArea: { flexGrow: 1 },
-  topScrim: { paddingBottom: spacing.md },
+  topScrim: { paddingBottom: spacing.xl },
   bottomScrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '24%' },
   insetPicture: { flex: 1, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   options: { flexGrow: 0 },

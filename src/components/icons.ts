@@ -47,8 +47,6 @@ export { default as SwitchCameraIcon } from 'lucide-react-native/icons/switch-ca
 export { default as TimerIcon } from 'lucide-react-native/icons/timer';
 export { default as TimerOffIcon } from 'lucide-react-native/icons/timer-off';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
-export { default as TrendingDownIcon } from 'lucide-react-native/icons/trending-down';
-export { default as TrendingUpIcon } from 'lucide-react-native/icons/trending-up';
 export { default as TrophyIcon } from 'lucide-react-native/icons/trophy';
 export { default as WandSparklesIcon } from 'lucide-react-native/icons/wand-sparkles';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';

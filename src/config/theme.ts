@@ -26,12 +26,16 @@ export const colors = {
 } as const;
 export type ColorToken = keyof typeof colors;
 
+function createBlack(alpha: number): string {
+  return `rgba(0, 0, 0, ${alpha})`;
+}
+
 export const gradients = {
   accent: [colors.accent, colors.accentEnd],
-  photoTop: ['rgba(0, 0, 0, 0.75)', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 0)'],
-  photoBottom: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)', colors.photoPage],
+  photoTop: [0.7, 0.65, 0.58, 0].map(createBlack),
+  photoBottom: [0, 0.7, 1].map(createBlack),
   scanLine: ['rgba(255, 255, 255, 0)', 'rgba(255, 255, 255, 0.35)'],
-  fabricFolds: [0.16, 0, 0.08, 0, 0, 0.08, 0, 0.16].map(alpha => `rgba(0, 0, 0, ${alpha})`),
+  fabricFolds: [0.16, 0, 0.08, 0, 0, 0.08, 0, 0.16].map(createBlack),
   pageBottom: ['rgba(19, 19, 19, 0)', colors.page],
 } as const;
 

@@ -22,3 +22,8 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function getMonthId(date: CalendarDate): string {
   return date.slice(0, 'yyyy-MM'.length);
 }
+
+/** Returns how far the phone's current time zone is ahead of UTC on `date`. */
+export function getUtcOffsetMinutes(date: CalendarDate): number {
+  return 0 - new Date(date).getTimezoneOffset();
+}

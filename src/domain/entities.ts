@@ -33,6 +33,7 @@ export const analysisSchema = selfieAnalysisSchema.extend({
   createdAt: timestampSchema,
   steps: z.array(glowStepSchema).length(4),
   thumbnailPath: pathSchema.nullable(),
+  thumbnailAspectRatio: aspectRatioSchema,
 });
 export type Analysis = z.infer<typeof analysisSchema>;
 
@@ -107,7 +108,11 @@ export const routinePlanSchema = z.object({
 export type RoutinePlan = z.infer<typeof routinePlanSchema>;
 
 /** `isComplete` is stored, so that rebuilding the plan does not change past days. */
-const routineDaySchema = z.object({ stepIds: z.array(idSchema), isComplete: z.boolean() });
+const routineDaySchema = z.object({
+  stepIds: z.array(idSchema),
+  isComplete: z.boolean(),
+  utcOffsetMinutes: z.int(),
+});
 export type RoutineDay = z.infer<typeof routineDaySchema>;
 
 /** One month of ticks, by local calendar date. */

@@ -18,6 +18,7 @@ import { AnalysisScreen } from '../screens/glow/AnalysisScreen';
 import { DrapeScreen } from '../screens/glow/DrapeScreen';
 import { HairPreviewScreen } from '../screens/hairStudio/HairPreviewScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { ConsentScreen } from '../screens/onboarding/ConsentScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoGuideScreen } from '../screens/photoGuide/PhotoGuideScreen';
@@ -68,6 +69,7 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Consent" component={ConsentScreen} />
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />

@@ -16,6 +16,7 @@ export type TabParamList = {
 
 export type StackParamList = {
   Onboarding: undefined;
+  Consent: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Scan: undefined;
   Capture: { subject: CaptureSubject };

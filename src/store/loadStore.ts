@@ -30,6 +30,9 @@ export async function loadStore(services: RuntimeServices): Promise<LoadedStore>
     temporaryFiles.removeAll(),
   ]);
 
+  // Immer would otherwise deep-freeze the whole history during the first action.
+  Object.values(records).forEach(Object.freeze);
+
   const extraArgument: ThunkContext = {
     services,
     writeMutex: new Mutex(),

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
 import type { Catalog } from '../../contract/catalog';
-import { getMonthId, type CalendarDate } from '../domain/calendarDate';
+import { getMonthId, getUtcOffsetMinutes, type CalendarDate } from '../domain/calendarDate';
 import { buildCombos } from '../domain/closet/buildCombos';
 import { MAX_CLOSET_ITEM_COUNT, needsCheck } from '../domain/closet/closetItem';
 import { suggestAdditions } from '../domain/closet/suggestAdditions';
@@ -119,8 +119,8 @@ export const selectStreak = createSelector(
   (tickMonths, today) => {
     const days = Object.values(tickMonths).flatMap(month => Object.entries(month));
     return getStreak(
-      days.filter(([, day]) => day.isComplete).map(([date]) => date),
-      today,
+      days.filter(([, day]) => day.isComplete).map(([date, day]) => ({ ...day, date })),
+      { date: today, utcOffsetMinutes: getUtcOffsetMinutes(today) },
     );
   },
 );

@@ -7,7 +7,7 @@ import type {
   TickMonth,
 } from '../../src/domain/entities';
 import { buildRoutineSteps } from '../../src/domain/routine/buildRoutineSteps';
-import { getVisibleSteps } from '../../src/domain/routine/schedule';
+import { createRoutineDay, getVisibleSteps } from '../../src/domain/routine/schedule';
 import { COLORS, SALON_CARD, SELFIE_ANALYSIS } from './responses';
 
 const CREATED_AT = '2027-01-04T09:00:00.000Z';
@@ -26,6 +26,7 @@ export function createAnalysis(id = 'analysis-1', changes: Partial<Analysis> = {
     createdAt: CREATED_AT,
     steps,
     thumbnailPath: `analysis/${id}.jpg`,
+    thumbnailAspectRatio: 0.75,
     ...changes,
   };
 }
@@ -92,7 +93,11 @@ export function createRoutinePlan(startDate: string): RoutinePlan {
 export function createTickMonths(plan: RoutinePlan, dates: string[]) {
   const tickMonths: Record<string, TickMonth> = {};
   for (const date of dates) {
-    const day = { stepIds: getVisibleSteps(plan, date).map(step => step.id), isComplete: true };
+    const day = createRoutineDay(
+      plan,
+      date,
+      getVisibleSteps(plan, date).map(step => step.id),
+    );
     tickMonths[getMonthId(date)] = { ...tickMonths[getMonthId(date)], [date]: day };
   }
   return tickMonths;

@@ -42,6 +42,7 @@ export const SELFIE_ANALYSIS: SelfieAnalysis = {
       createMeasurement('jaw', 0.8, 0.39),
     ],
   },
+  faceBounds: { x: 0.28, y: 0.17, width: 0.44, height: 0.48 },
   undertoneDetails: {
     reasoning: 'Your skin leans golden rather than pink.',
     skinHex: '#C99672',

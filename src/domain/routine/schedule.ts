@@ -1,5 +1,5 @@
 import { clamp, xor } from 'es-toolkit';
-import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { countDaysBetween, getUtcOffsetMinutes, type CalendarDate } from '../calendarDate';
 import type { RoutineDay, RoutinePlan, RoutineStep } from '../entities';
 
 export const ROUTINE_WEEK_COUNT = 4;
@@ -34,6 +34,7 @@ export function createRoutineDay(
 ): RoutineDay {
   return {
     stepIds,
+    utcOffsetMinutes: getUtcOffsetMinutes(date),
     isComplete: getVisibleSteps(plan, date).every(step => stepIds.includes(step.id)),
   };
 }

@@ -46,7 +46,7 @@ export function getStepTemplates(analysis: Analysis): Record<RoutineSlot, StepTe
         id: 'brush-brows',
         factorId: 'brows',
         text: `Brush your brows ${BROW_DIRECTIONS[bestLookAdvice.brows.shape]}`,
-        reason: `That line frames your ${faceShape} face.`,
+        reason: `That line balances your ${faceShape} face shape.`,
       },
       {
         id: 'cool-eyes',

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { countDaysBetween, type CalendarDate } from '../calendarDate';
 
 export interface Streak {
@@ -6,21 +7,37 @@ export interface Streak {
   lastCompleteDate: CalendarDate | null;
 }
 
+export interface LocalDay {
+  date: CalendarDate;
+  utcOffsetMinutes: number;
+}
+
+/** A journey that sets the clock this far ahead, as across the date line, can skip a whole date. */
+const DATE_SKIP_MIN_OFFSET_MINUTES = 12 * 60;
+
+function hasNoMissedDay(earlier: LocalDay | undefined, later: LocalDay): boolean {
+  if (!earlier) return false;
+  const canSkipDate =
+    later.utcOffsetMinutes - earlier.utcOffsetMinutes >= DATE_SKIP_MIN_OFFSET_MINUTES;
+  return countDaysBetween(earlier.date, later.date) <= (canSkipDate ? 2 : 1);
+}
+
 /**
  * Derives the streak from the complete days. An incomplete `today` does not end it, and neither
- * does a complete day after `today`, which occurs after travelling west.
+ * does a complete day after `today`, which occurs when the clock is set back.
  */
-export function getStreak(completeDates: CalendarDate[], today: CalendarDate): Streak {
+export function getStreak(completeDays: LocalDay[], today: LocalDay): Streak {
   let runLength = 0;
   let best = 0;
-  let lastCompleteDate: CalendarDate | null = null;
-  for (const date of [...completeDates].sort()) {
-    const isConsecutive =
-      lastCompleteDate !== null && countDaysBetween(lastCompleteDate, date) === 1;
-    runLength = isConsecutive ? runLength + 1 : 1;
+  let lastDay: LocalDay | undefined;
+  for (const day of sortBy(completeDays, ['date'])) {
+    runLength = hasNoMissedDay(lastDay, day) ? runLength + 1 : 1;
     best = Math.max(best, runLength);
-    lastCompleteDate = date;
+    lastDay = day;
   }
-  const isActive = lastCompleteDate !== null && countDaysBetween(lastCompleteDate, today) <= 1;
-  return { current: isActive ? runLength : 0, best, lastCompleteDate };
+  return {
+    current: hasNoMissedDay(lastDay, today) ? runLength : 0,
+    best,
+    lastCompleteDate: lastDay?.date ?? null,
+  };
 }

@@ -15,6 +15,7 @@ import { ProblemError } from '../../domain/problem';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectClosetCapacity, selectClosetItems } from '../../store/selectors';
+import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetGrid } from './ClosetGrid';
 import { ClosetStatus } from './ClosetStatus';
 import { ComboList } from './ComboList';
@@ -55,12 +56,12 @@ export function ClosetScreen({ navigation, route }: TabScreenProps<'Closet'>): R
             {addButton}
           </EmptyState>
         ) : (
-          <EmptyState
+          <ClosetEmptyState
             title="No matches yet"
             message="Checked pieces in your best colors appear here."
           >
             {addButton}
-          </EmptyState>
+          </ClosetEmptyState>
         )}
       </ScrollContent>
     );

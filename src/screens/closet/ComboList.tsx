@@ -13,7 +13,10 @@ import { getItemName } from '../../domain/closet/closetItem';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectClosetItems, selectCombos } from '../../store/selectors';
+import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetStatus } from './ClosetStatus';
+
+const EMPTY_MESSAGE = 'We pair checked tops with bottoms, and dresses with jackets or shoes.';
 
 function ComboPiece({ itemId }: { itemId: string }): ReactNode {
   const navigation = useAppNavigation();
@@ -44,14 +47,18 @@ export function ComboList({ addButton }: { addButton: ReactNode }): ReactNode {
       contentContainerStyle={contentStyle}
       ListHeaderComponent={<ClosetStatus />}
       ListEmptyComponent={
-        <EmptyState
-          title={
-            isClosetTooSmall ? `Add ${MIN_COMBO_CLOSET_SIZE} or more outfits` : 'No combos yet'
-          }
-          message="We pair checked tops with bottoms, and dresses with jackets or shoes."
-        >
-          {addButton}
-        </EmptyState>
+        isClosetTooSmall ? (
+          <EmptyState
+            title={`Add ${MIN_COMBO_CLOSET_SIZE} or more outfits`}
+            message={EMPTY_MESSAGE}
+          >
+            {addButton}
+          </EmptyState>
+        ) : (
+          <ClosetEmptyState title="No combos yet" message={EMPTY_MESSAGE}>
+            {addButton}
+          </ClosetEmptyState>
+        )
       }
       renderItem={({ item: combo }) => (
         <Card style={styles.combo}>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Canvas } from '../../components/illustrations/Canvas';
 import { GarmentShape } from '../../components/illustrations/GarmentShape';
 import { ScrollContent } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { illustrationColors, radii, spacing } from '../../config/theme';
 import { formatCount } from '../../domain/formatting';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSuggestions } from '../../store/selectors';
+import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetStatus } from './ClosetStatus';
 
 export function SuggestionList({ addButton }: { addButton: ReactNode }): ReactNode {
@@ -19,12 +19,12 @@ export function SuggestionList({ addButton }: { addButton: ReactNode }): ReactNo
     <ScrollContent>
       <ClosetStatus />
       {suggestions.length === 0 ? (
-        <EmptyState
-          title="Nothing to suggest yet"
-          message="We look for gaps among your checked pieces. Add a top or trousers to begin."
+        <ClosetEmptyState
+          title="No gaps to fill"
+          message="No new piece in your best colors would make another outfit right now."
         >
           {addButton}
-        </EmptyState>
+        </ClosetEmptyState>
       ) : (
         <Stack gap="xs">
           {suggestions.map(

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { HorizontalList } from '../../components/HorizontalList';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { StoredImage } from '../../components/StoredImage';
 import { SelectableSwatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +10,7 @@ import { colors, gradients, radii, spacing } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { FaceCutout } from './FaceCutout';
 
 /** Surrounds the user's face with one color, as a color analyst does with cloth. */
 export function DrapeScreen({ navigation, route }: ScreenProps<'Drape'>): ReactNode {
@@ -53,11 +53,7 @@ export function DrapeScreen({ navigation, route }: ScreenProps<'Drape'>): ReactN
     >
       <View style={[styles.drape, { backgroundColor: colorHex }]}>
         <GradientView colors={gradients.fabricFolds} direction="horizontal" />
-        <View style={[styles.opening, { backgroundColor: analysis.undertoneDetails.skinHex }]}>
-          {analysis.thumbnailPath !== null && (
-            <StoredImage path={analysis.thumbnailPath} style={styles.photo} />
-          )}
-        </View>
+        <FaceCutout {...analysis} />
       </View>
     </Screen>
   );
@@ -74,7 +70,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  opening: { width: '58%', aspectRatio: 3 / 4, borderRadius: '50%', overflow: 'hidden' },
-  photo: { flex: 1, transform: [{ scale: 1.35 }] },
   swatch: { flexGrow: 1, alignItems: 'center' },
 });

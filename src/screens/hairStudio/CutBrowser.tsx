@@ -4,13 +4,15 @@ import { ActivityIndicator } from 'react-native';
 import type { HairCut } from '../../../contract/catalog';
 import type { FaceShape } from '../../../contract/faceShape';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Grid } from '../../components/Grid';
-import { ScissorsIcon } from '../../components/icons';
+import { CalendarCheckIcon, ScissorsIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { PhotoCard } from '../../components/PhotoCard';
 import { PillTabs } from '../../components/PillTabs';
 import { RetryButton } from '../../components/RetryButton';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { colors } from '../../config/theme';
 import { filterCuts, type CutFilter } from '../../domain/hairCuts';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
@@ -19,6 +21,14 @@ import { CutPicture } from './CutPicture';
 
 const LIST_LABELS = { faceMatch: 'For your face', weekly: 'Cut of the week', trending: 'Trending' };
 const NO_RESTRICTIONS = { length: null, texture: null, isBarberOnly: false };
+
+const WEEKLY_NOTE = (
+  <Card key="note" gap="xs" isFlexible style={{ justifyContent: 'center' }}>
+    <CalendarCheckIcon color={colors.text} />
+    <Text variant="section">This week’s pick</Text>
+    <Text color="textSecondary">One cut worth a try. A new one arrives every week.</Text>
+  </Card>
+);
 
 interface CutBrowserProps {
   faceShape: FaceShape;
@@ -66,7 +76,7 @@ export function CutBrowser({
             ? { label: 'Suits you', tone: 'success' }
             : undefined
         }
-        aspectRatio={isWeeklyList ? 1 : 4 / 5}
+        aspectRatio={4 / 5}
         isSelected={isSelected}
         isDisabled={isDisabled}
         onPress={() => onChange(isSelected ? undefined : cut)}
@@ -85,7 +95,7 @@ export function CutBrowser({
         onChange={list => setFilter({ ...filter, list })}
       />
       {!isWeeklyList && <CutFilters filter={filter} onChange={setFilter} />}
-      {isWeeklyList ? cards : <Grid>{cards}</Grid>}
+      <Grid>{isWeeklyList ? [...cards, WEEKLY_NOTE] : cards}</Grid>
       {cards.length === 0 && (
         <Notice
           icon={ScissorsIcon}

@@ -25,10 +25,14 @@ export function ProfilePhotosScreen(): ReactNode {
   const descriptionLength = getSceneLength(description);
   const suggestions = job.problem?.suggestions;
 
+  function chooseLocation(location: string | null): void {
+    setChosenLocation(location);
+    job.clearProblem();
+  }
+
   function changeDescription(text: string): void {
     setDescription(text);
-    setChosenLocation(null);
-    job.clearProblem();
+    chooseLocation(null);
   }
 
   return (
@@ -64,7 +68,7 @@ export function ProfilePhotosScreen(): ReactNode {
                 key={label}
                 label={label}
                 isSelected={label === chosenLocation}
-                onPress={() => setChosenLocation(label)}
+                onPress={() => chooseLocation(label)}
               />
             ))}
       </HorizontalList>

@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
+import { withTimeout } from 'es-toolkit';
 import type { ZodType } from 'zod';
 import { allowanceStatusSchema } from '../../../contract/allowance';
 import { selfieAnalysisSchema, wardrobeCheckSchema } from '../../../contract/analyze';
@@ -18,10 +19,17 @@ export function createApi(functionsUrl: string, authentication: Authentication):
     schema: ZodType<Body>,
     config: AxiosRequestConfig,
   ): Promise<Body> {
+    // The timeout of axios excludes waiting for a token, and starts again for a repeated request.
+    const timer = new AbortController();
     try {
-      return schema.parse((await client.request(config)).data);
+      const response = await withTimeout(() => client.request(config), CLIENT_TIMEOUT_MS, {
+        signal: timer.signal,
+      });
+      return schema.parse(response.data);
     } catch (error) {
       throw mapRequestError(error);
+    } finally {
+      timer.abort();
     }
   }
 

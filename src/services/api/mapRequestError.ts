@@ -1,4 +1,5 @@
 import { AxiosError, isAxiosError } from 'axios';
+import { TimeoutError } from 'es-toolkit';
 import { errorResponseSchema } from '../../../contract/errors';
 import { ProblemError } from '../../domain/problem';
 
@@ -8,7 +9,9 @@ export function mapRequestError(error: unknown): ProblemError {
     return error;
   }
   if (!isAxiosError(error)) {
-    return new ProblemError('unknown', { cause: error });
+    return new ProblemError(error instanceof TimeoutError ? 'timeout' : 'unknown', {
+      cause: error,
+    });
   }
   // An AxiosError holds the request body, which holds the photo, so it is not kept as the cause.
   if (!error.response) {

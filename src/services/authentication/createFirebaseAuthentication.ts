@@ -1,21 +1,22 @@
-import { signInAnonymously, type Auth } from 'firebase/auth';
-import { ProblemError, rethrowAs } from '../../domain/problem';
+import { signInAnonymously, type Auth, type User } from 'firebase/auth';
+import { rethrowAs } from '../../domain/problem';
 import type { Authentication } from './Authentication';
 
 export function createFirebaseAuthentication(auth: Auth): Authentication {
+  /** Firebase signs a user out when their account is deleted, so there may be none at any time. */
+  async function getUser(): Promise<User> {
+    // `currentUser` is null until the stored session has loaded.
+    await auth.authStateReady();
+    return auth.currentUser ?? (await signInAnonymously(auth)).user;
+  }
+
   return {
     async signIn() {
-      // `currentUser` is null until the stored session has loaded.
-      await auth.authStateReady();
-      if (!auth.currentUser) {
-        await signInAnonymously(auth);
-      }
+      await getUser();
     },
-    async getIdToken(forceRefresh) {
-      if (!auth.currentUser) {
-        throw new ProblemError('unauthenticated');
-      }
-      return auth.currentUser.getIdToken(forceRefresh).catch(rethrowAs('unauthenticated'));
-    },
+    getIdToken: forceRefresh =>
+      getUser()
+        .then(user => user.getIdToken(forceRefresh))
+        .catch(rethrowAs('unauthenticated')),
   };
 }

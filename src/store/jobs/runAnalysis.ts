@@ -21,6 +21,7 @@ export function runAnalysis(
         id: requestId,
         createdAt: new Date().toISOString(),
         steps: response.steps.map(step => ({ ...step, done: false, doneAt: null })),
+        thumbnailAspectRatio: photo.aspectRatio,
         // The reading is worth keeping without its picture.
         thumbnailPath: await createThumbnail(services, photo.path)
           .then(thumbnail => saveFile('analysis', thumbnail))

@@ -25,8 +25,14 @@ const timeArbitrary = fc.date({
 });
 const dateArbitrary = timeArbitrary.map(getCalendarDate);
 
-function getConsecutiveDates(lastDate, dayCount) {
-  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(lastDate, -index));
+function createDay(date, utcOffsetHours = 0) {
+  return { date, utcOffsetMinutes: 60 * utcOffsetHours };
+}
+
+function getConsecutiveDays(lastDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) =>
+    createDay(addCalendarDays(lastDate, -index)),
+  );
 }
 
 describe('plan', () => {
@@ -112,12 +118,27 @@ describe('getStreak', () => {
     fc.assert(
       fc.property(dateArbitrary, lengthArbitrary, (today, dayCount) => {
         expect(
-          getStreak(getConsecutiveDates(addCalendarDays(today, dayOffset), dayCount), today)
-            .current,
+          getStreak(
+            getConsecutiveDays(addCalendarDays(today, dayOffset), dayCount),
+            createDay(today),
+          ).current,
         ).toBe(dayCount);
       }),
     );
   });
+
+  test.each([
+    ['Los Angeles to Sydney', -8, 11, 2],
+    ['New York to London', -5, 0, 1],
+  ])(
+    'a date without ticks on a journey from %s (UTC%i to %i) leaves a streak of %i',
+    (_name, departureOffset, arrivalOffset, expected) => {
+      const arrivalDay = createDay('2027-01-09', arrivalOffset);
+      expect(
+        getStreak([createDay('2027-01-07', departureOffset), arrivalDay], arrivalDay).current,
+      ).toBe(expected);
+    },
+  );
 
   test('is 0 after a missed day and keeps the best run', () => {
     fc.assert(
@@ -127,7 +148,9 @@ describe('getStreak', () => {
         lengthArbitrary,
         (today, dayCount, missedCount) => {
           const lastCompleteDate = addCalendarDays(today, -1 - missedCount);
-          expect(getStreak(getConsecutiveDates(lastCompleteDate, dayCount), today)).toEqual({
+          expect(
+            getStreak(getConsecutiveDays(lastCompleteDate, dayCount), createDay(today)),
+          ).toEqual({
             current: 0,
             best: dayCount,
             lastCompleteDate,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ProblemError } from '../../../src/domain/problem';
 import { createClosetItem, createFullData, createUncheckedItem } from '../../fakes/records';
 import {
@@ -38,6 +38,22 @@ describe('adding', () => {
     await pressControls('Add to closet');
     expect(screen.getByText('Your closet is full')).toBeVisible();
   });
+});
+
+test('a full closet mounts one page, and another when scrolled to its end', async () => {
+  await openCloset(createFullData().closetItems);
+  const cards = screen.getAllByText(/^item-/);
+  expect(cards).toHaveLength(16);
+
+  fireEvent.scroll(cards[0], {
+    nativeEvent: {
+      layoutMeasurement: { height: 800 },
+      contentOffset: { y: 1200 },
+      contentSize: { height: 2000 },
+    },
+  });
+
+  expect(screen.getAllByText(/^item-/)).toHaveLength(32);
 });
 
 describe('opening an item', () => {

@@ -61,3 +61,12 @@ test.each([
   adapter.mockRejectedValueOnce(new AxiosError('Request failed', transportCode));
   await expect(api.getAllowance()).rejects.toThrow(expectedCode);
 });
+
+test('the 60 s limit includes the wait for a token', async () => {
+  jest.useFakeTimers();
+  const request = createApi('https://functions.example', {
+    getIdToken: () => new Promise(() => {}),
+  }).getCatalog();
+  jest.advanceTimersByTime(60_000);
+  await expect(request).rejects.toThrow('timeout');
+});

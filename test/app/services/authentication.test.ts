@@ -1,7 +1,7 @@
 import { signInAnonymously } from 'firebase/auth';
 import { createFirebaseAuthentication } from '../../../src/services/authentication/createFirebaseAuthentication';
 
-jest.mock('firebase/auth', () => ({ signInAnonymously: jest.fn() }));
+jest.mock('firebase/auth', () => ({ signInAnonymously: jest.fn(async () => ({ user: {} })) }));
 
 function createAuthentication(storedUser) {
   const auth = {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { ShieldCheckIcon, SmartphoneIcon, SparklesIcon } from '../../components/icons';
 import { LegalLinks } from '../../components/LegalLinks';
@@ -15,7 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateSettings } from '../../store/settingsThunks';
 
-export function Consent(): ReactNode {
+export function ConsentScreen(): ReactNode {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [isAccepted, setIsAccepted] = useState(false);
@@ -25,7 +26,7 @@ export function Consent(): ReactNode {
   });
 
   return (
-    <>
+    <SafeAreaView edges={['top']} style={styles.screen}>
       <ScrollContent hasFooter>
         <Stack style={styles.content}>
           <Text variant="hero" role="heading">
@@ -65,10 +66,11 @@ export function Consent(): ReactNode {
           onPress={acceptDisclaimer.mutate}
         />
       </Footer>
-    </>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xs },
 });
