@@ -9,8 +9,8 @@ import { resizeImage, resizePlane, scaleSize } from './resample';
 const MAX_HOLE_PIXEL_COUNT = 6000;
 const MIN_REDUCTION = 3;
 const LEVELS = [
-  { reduction: 2.8, passCount: 6, searchRadiusPx: 30 },
-  { reduction: 1.7, passCount: 3, searchRadiusPx: 14 },
+  { reduction: 2.8, passCount: 8, searchRadiusPx: 30 },
+  { reduction: 1.7, passCount: 4, searchRadiusPx: 14 },
   { reduction: 1, passCount: 2, searchRadiusPx: 6 },
 ];
 
@@ -45,6 +45,7 @@ function transferDetail(image: RgbImage, field: PatchField): RgbImage {
   const [scaleX, scaleY] = [width / fieldWidth, image.height / field.image.height];
   for (const target of field.holeIndices) {
     const match = field.matches[target];
+    if (match < 0) continue;
     const [column, row] = [target % fieldWidth, Math.floor(target / fieldWidth)];
     const [centerX, centerY] = [(column + 0.5) * scaleX - 0.5, (row + 0.5) * scaleY - 0.5];
     const shift =
@@ -93,7 +94,8 @@ export function inpaintImage(
     if (solved) inheritMatches(field, solved);
     for (let pass = 0; pass < passCount; pass++) {
       improveMatches(field, pass % 2 === 0 ? 1 : -1, searchRadiusPx, random);
-      averageMatches(field);
+      // Averaging poor early matches into the estimate would make later passes confirm them.
+      if (pass >= passCount / 2) averageMatches(field);
     }
     solved = field;
   }

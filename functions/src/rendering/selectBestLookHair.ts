@@ -20,18 +20,20 @@ const EARLOBE_BELOW_ORIGIN_CM = 2;
 /** Less hair than this below the ears is a short cut; more is a ponytail or loose hair. */
 const MIN_HANGING_AREA_CM2 = 2.5;
 /** From the area of the hair below the ears, or of all hair for a short cut, to its length. */
-const HANGING_LENGTH = { baseCm: 33, cmPerCm2: 0.05 };
+const HANGING_LENGTH = { baseCm: 30, cmPerCm2: 0.06 };
 const SHORT_LENGTH_CM_PER_CM2 = 0.075;
 /** The flow coherence that is typical of each texture. */
 const TEXTURE_COHERENCES: Record<HairTexture, number> = {
-  coily: 0.16,
-  curly: 0.29,
-  wavy: 0.41,
-  straight: 0.52,
+  coily: 0.17,
+  curly: 0.31,
+  wavy: 0.48,
+  straight: 0.6,
 };
 const COHERENCE_WEIGHT = 3;
 /** Bangs, a fade and braids are large changes, so a cut with them must match more closely. */
-const COMMITMENT_PENALTY = 0.3;
+const COMMITMENT_PENALTY = 0.45;
+/** Flat-ironed hair has less volume than most people's own, which rarely flatters. */
+const SLEEK_PENALTY = 0.25;
 
 function estimateHairLengthCm({ masks: { hair }, frame }: Subject): number {
   const top = clamp(
@@ -75,7 +77,12 @@ export function selectBestLookHair(
     );
     const textureDistance =
       COHERENCE_WEIGHT * Math.abs(TEXTURE_COHERENCES[TEXTURE_FAMILIES[textureId]] - coherence);
-    return lengthDistance + textureDistance + (isLargeChange(candidate) ? COMMITMENT_PENALTY : 0);
+    return (
+      lengthDistance +
+      textureDistance +
+      (isLargeChange(candidate) ? COMMITMENT_PENALTY : 0) +
+      (textureId === 'sleek' ? SLEEK_PENALTY : 0)
+    );
   });
   return { cut: cut ?? null, color: HAIR_COLOR_BY_ID[colorId] };
 }

@@ -4,7 +4,7 @@ export const BOBS: Cut[] = [
   {
     id: 'classic-bob',
     name: 'Classic Bob',
-    groom: { generator: 'draped', lengthCm: 28, volumeCm: 1.4, partingCm: -2.4, endBendCm: 2 },
+    groom: { generator: 'draped', lengthCm: 28, volumeCm: 1.7, partingCm: -2.4, endBendCm: 2 },
     textureId: 'straight',
     upkeepWeeks: 6,
     reasons: {
@@ -20,7 +20,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 29,
-      volumeCm: 1.3,
+      volumeCm: 1.6,
       partingCm: 0,
       endBendCm: 2,
       bangs: 'blunt',
@@ -40,7 +40,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 24,
-      volumeCm: 1.5,
+      volumeCm: 1.8,
       partingCm: 0,
       layeringCm: 2,
       endBendCm: 1,
@@ -62,7 +62,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 28,
-      volumeCm: 1.1,
+      volumeCm: 1.4,
       partingCm: 2.8,
       frontExtraCm: 5,
       endBendCm: 1.2,
@@ -80,7 +80,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 28,
-      volumeCm: 1.6,
+      volumeCm: 1.9,
       partingCm: 2,
       layeringCm: 4,
       flareCm: 1.2,
@@ -117,7 +117,7 @@ export const BOBS: Cut[] = [
   {
     id: 'sleek-lob',
     name: 'Sleek Lob',
-    groom: { generator: 'draped', lengthCm: 36, volumeCm: 1, partingCm: 0, endBendCm: 0.6 },
+    groom: { generator: 'draped', lengthCm: 36, volumeCm: 1.3, partingCm: 0, endBendCm: 0.6 },
     textureId: 'sleek',
     upkeepWeeks: 8,
     trendingSeason: 'autumn',
@@ -133,7 +133,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 36,
-      volumeCm: 1.5,
+      volumeCm: 1.8,
       partingCm: -2.2,
       layeringCm: 4,
       flareCm: 1,
@@ -153,7 +153,7 @@ export const BOBS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 35,
-      volumeCm: 1.4,
+      volumeCm: 1.7,
       partingCm: 0,
       layeringCm: 4,
       endBendCm: 1.2,

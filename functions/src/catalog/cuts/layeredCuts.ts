@@ -73,7 +73,7 @@ export const LAYERED_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 24,
-      volumeCm: 1.7,
+      volumeCm: 2,
       partingCm: 0,
       layeringCm: 6,
       frontExtraCm: -4,
@@ -95,7 +95,7 @@ export const LAYERED_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 50,
-      volumeCm: 1.6,
+      volumeCm: 1.9,
       partingCm: -1.4,
       layeringCm: 15,
       frontExtraCm: -12,

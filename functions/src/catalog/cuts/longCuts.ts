@@ -4,7 +4,7 @@ export const LONG_CUTS: Cut[] = [
   {
     id: 'long-and-sleek',
     name: 'Long and Sleek',
-    groom: { generator: 'draped', lengthCm: 54, volumeCm: 0.9, partingCm: 0 },
+    groom: { generator: 'draped', lengthCm: 54, volumeCm: 1.2, partingCm: 0 },
     textureId: 'sleek',
     upkeepWeeks: 12,
     reasons: {
@@ -18,7 +18,7 @@ export const LONG_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 49,
-      volumeCm: 1.2,
+      volumeCm: 1.5,
       partingCm: 0,
       layeringCm: 3,
       bangs: 'blunt',
@@ -36,7 +36,7 @@ export const LONG_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 46,
-      volumeCm: 1.5,
+      volumeCm: 1.8,
       partingCm: -3,
       layeringCm: 9,
       frontExtraCm: -5,
@@ -58,7 +58,7 @@ export const LONG_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 49,
-      volumeCm: 1.4,
+      volumeCm: 1.7,
       partingCm: 0.6,
       layeringCm: 9,
       flareCm: 1.3,
@@ -79,7 +79,7 @@ export const LONG_CUTS: Cut[] = [
     groom: {
       generator: 'draped',
       lengthCm: 44,
-      volumeCm: 1.8,
+      volumeCm: 2.1,
       partingCm: 3.2,
       layeringCm: 3,
       flareCm: 1.6,

@@ -18,6 +18,8 @@ const MAX_BASE_BELOW_JAW_CM = 5;
 const FITTED_SHOULDER_WIDTH_CM = 4;
 const TRAPEZIUS_RISE_CM = 1.3;
 const JAW_HEIGHT_CM = 3.5;
+/** Where hair hides the chest, doubt is resolved toward clothes. */
+const CHEST_CLOTHES_BIAS = 0.25;
 const OUTLINE_SIGMA_CM = 0.65;
 
 /** The body as it continues under the hair. */
@@ -113,11 +115,18 @@ export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape 
     mask,
     index => 1 - masks.clothes.data[index] / (known.data[index] + 1e-4),
   );
+  const [label] = fillPushPull([knownLabel], known);
+  const biasedLabel = computePlane(
+    mask,
+    (index, x, y) =>
+      label.data[index] -
+      CHEST_CLOTHES_BIAS * masks.hair.data[index] * smoothstep(0, 5, getDepthBelowBaseCm(x, y)),
+  );
   const smoothedMask = smoothstepPlane(0.4, 0.6, blurPlane(mask, OUTLINE_SIGMA_CM * pixelsPerCm));
   return {
     bodyMask: computePlane(mask, index =>
       lerp(mask.data[index], smoothedMask.data[index], nearHair.data[index]),
     ),
-    skinLabel: blurPlane(fillPushPull([knownLabel], known)[0], OUTLINE_SIGMA_CM * pixelsPerCm),
+    skinLabel: blurPlane(biasedLabel, OUTLINE_SIGMA_CM * pixelsPerCm),
   };
 }
