@@ -10,6 +10,8 @@ export interface OutfitCombo {
   note: string;
 }
 
+type UseCounts = Map<Garment, number>;
+
 export const MIN_COMBO_CLOSET_SIZE = 3;
 const MAX_COMBO_COUNT = 30;
 const MAX_COMBO_SIZE = 4;
@@ -50,11 +52,7 @@ function writeNote(pair: OutfitPair): string {
 }
 
 /** Adds the best jacket, shoes and accessory that clash with nothing in the outfit. */
-function completeOutfit(
-  pair: OutfitPair,
-  garments: Garment[],
-  getUseCount: (garment: Garment) => number,
-): Garment[] {
+function completeOutfit(pair: OutfitPair, garments: Garment[], useCounts: UseCounts): Garment[] {
   const outfit = [pair.lead, pair.partner];
   for (const category of EXTRA_CATEGORIES.filter(extra => extra !== pair.partner.category)) {
     const candidates = garments.filter(
@@ -66,7 +64,7 @@ function completeOutfit(
       garment =>
         meanBy(outfit, worn => getHarmonyScore(worn, garment)) +
         VERDICT_SCORES[garment.verdict] -
-        REUSE_PENALTY * getUseCount(garment),
+        REUSE_PENALTY * (useCounts.get(garment) ?? 0),
     );
     if (extra && outfit.length < MAX_COMBO_SIZE) {
       outfit.push(extra);
@@ -75,12 +73,12 @@ function completeOutfit(
   return outfit;
 }
 
-/** Builds outfits of 2 to 4 checked items, greedily from the best-matching pair down. */
-export function buildCombos(items: ClosetItem[]): OutfitCombo[] {
-  if (items.length < MIN_COMBO_CLOSET_SIZE) {
-    return [];
-  }
-  const garments = getGarments(items);
+function countUses(useCounts: UseCounts, garments: Garment[]): void {
+  garments.forEach(garment => useCounts.set(garment, (useCounts.get(garment) ?? 0) + 1));
+}
+
+/** Orders pairs by score in rounds, so that each piece appears once before any appears twice. */
+function selectPairs(garments: Garment[]): Set<OutfitPair> {
   const rankedPairs = getOutfitPairs(garments)
     .map(pair => ({
       pair,
@@ -88,20 +86,39 @@ export function buildCombos(items: ClosetItem[]): OutfitCombo[] {
     }))
     .sort((first, second) => second.score - first.score);
 
-  const combos = new Map<string, OutfitCombo>();
-  const useCounts = new Map<string, number>();
-  const getUseCount = (garment: Garment): number => useCounts.get(garment.id) ?? 0;
-  for (const { pair } of rankedPairs) {
-    if (combos.size === MAX_COMBO_COUNT) break;
-    if (Math.max(getUseCount(pair.lead), getUseCount(pair.partner)) >= MAX_PAIR_USES_PER_ITEM)
-      continue;
-    const outfit = completeOutfit(pair, garments, getUseCount);
-    const itemIds = outfit.map(garment => garment.id);
-    const id = [...itemIds].sort().join('+');
-    if (!combos.has(id)) {
-      combos.set(id, { id, itemIds, note: writeNote(pair) });
-      outfit.forEach(garment => useCounts.set(garment.id, getUseCount(garment) + 1));
+  const selectedPairs = new Set<OutfitPair>();
+  for (let round = 0; round < MAX_PAIR_USES_PER_ITEM; round += 1) {
+    const usedGarments = new Set<Garment>();
+    for (const { pair } of rankedPairs) {
+      if (
+        !selectedPairs.has(pair) &&
+        !usedGarments.has(pair.lead) &&
+        !usedGarments.has(pair.partner)
+      ) {
+        selectedPairs.add(pair);
+        usedGarments.add(pair.lead).add(pair.partner);
+      }
     }
+  }
+  return selectedPairs;
+}
+
+/** Builds outfits of 2 to 4 checked items. */
+export function buildCombos(items: ClosetItem[]): OutfitCombo[] {
+  if (items.length < MIN_COMBO_CLOSET_SIZE) {
+    return [];
+  }
+  const garments = getGarments(items);
+  const combos = new Map<string, OutfitCombo>();
+  const useCounts: UseCounts = new Map();
+  for (const pair of selectPairs(garments)) {
+    if (combos.size === MAX_COMBO_COUNT) break;
+    const outfit = completeOutfit(pair, garments, useCounts);
+    const itemIds = outfit.map(garment => garment.id);
+    // Two pairs around one dress can complete to the same outfit, which the id merges.
+    const id = [...itemIds].sort().join('+');
+    combos.set(id, { id, itemIds, note: writeNote(pair) });
+    countUses(useCounts, outfit);
   }
   return [...combos.values()];
 }

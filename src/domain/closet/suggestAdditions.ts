@@ -35,7 +35,12 @@ export interface AddNextSuggestion {
   isMissingCategory: boolean;
 }
 
-const MAX_SUGGESTIONS_PER_CATEGORY = 2;
+const MAX_SUGGESTION_COUNTS: Record<SuggestedCategory, number> = {
+  top: 2,
+  outerwear: 2,
+  trousers: 2,
+  shoes: 1,
+};
 
 /** Counts the pairs that the piece would form, plus the top-and-bottom pairs it could be added to. */
 function countNewOutfits(
@@ -87,7 +92,7 @@ export function suggestAdditions(items: ClosetItem[], bestColors: Color[]): AddN
       ({ category }) => category === candidate.category,
     ).length;
     const isColorUsed = suggestions.some(({ colorHex }) => colorHex === candidate.colorHex);
-    if (categoryCount < MAX_SUGGESTIONS_PER_CATEGORY && !isColorUsed) {
+    if (categoryCount < MAX_SUGGESTION_COUNTS[candidate.category] && !isColorUsed) {
       suggestions.push(candidate);
     }
   }

@@ -20,16 +20,11 @@ export function createApi(functionsUrl: string, authentication: Authentication):
     config: AxiosRequestConfig,
   ): Promise<Body> {
     // The timeout of axios excludes waiting for a token, and starts again for a repeated request.
-    const timer = new AbortController();
     try {
-      const response = await withTimeout(() => client.request(config), CLIENT_TIMEOUT_MS, {
-        signal: timer.signal,
-      });
+      const response = await withTimeout(() => client.request(config), CLIENT_TIMEOUT_MS);
       return schema.parse(response.data);
     } catch (error) {
       throw mapRequestError(error);
-    } finally {
-      timer.abort();
     }
   }
 

@@ -66,6 +66,12 @@ describe('buildCombos', () => {
     expect(combos.map(combo => combo.itemIds[0])).toEqual(['shirt', 'tee']);
   });
 
+  test('shows each top once before repeating one', () => {
+    const tee = createItem('tee', 'top', COLORS.teal, { verdict: 'neutral' });
+    const combos = buildCombos([SHIRT, tee, JEANS, createItem('skirt', 'skirt', COLORS.black)]);
+    expect(combos.map(combo => combo.itemIds[0])).toEqual(['shirt', 'tee', 'shirt', 'tee']);
+  });
+
   test('every combo has 2 to 4 items and covers the torso and the legs exactly once', () => {
     const itemArbitrary = fc.tuple(
       fc.constantFrom(...garmentCategorySchema.options),
