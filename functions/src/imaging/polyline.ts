@@ -32,14 +32,19 @@ export function resamplePolyline(points: Point[], count: number): Point[] {
   }));
 }
 
+/** Returns the unit vector from `start` to `end`. */
+export function getDirection(start: Point, end: Point): Point {
+  const lengthPx = getDistance(start, end) || 1;
+  return { x: (end.x - start.x) / lengthPx, y: (end.y - start.y) / lengthPx };
+}
+
 /** Returns the unit normal at vertex `index`; it points right where the polyline runs down. */
 export function getPolylineNormal(points: Point[], index: number): Point {
-  const [start, end] = [
+  const { x, y } = getDirection(
     points[Math.max(0, index - 1)],
     points[Math.min(points.length - 1, index + 1)],
-  ];
-  const lengthPx = getDistance(start, end) || 1;
-  return { x: (end.y - start.y) / lengthPx, y: (start.x - end.x) / lengthPx };
+  );
+  return { x: y, y: -x };
 }
 
 export function movePoint({ x, y }: Point, direction: Point, distancePx: number): Point {

@@ -7,6 +7,8 @@ import type { PartMasks } from './partMasks';
 import { detectPose, fitPose, JOINT, type Pose } from './pose';
 
 const MIN_SKIN_FRACTION = 0.002;
+/** The fraction of the clothes that a hood or a headscarf can put above the nose. */
+const MAX_HEADWEAR_FRACTION = 0.2;
 const CONFIDENT_PROBABILITY = 0.8;
 /** Positions along the line from the shoulders to the nose. */
 const NECK_SAMPLE_FRACTIONS = [0.3, 0.45, 0.6, 0.8, 1];
@@ -38,7 +40,13 @@ export async function findBodyPose(
       samplePlane(skin, (x * skin.width) / image.width, (y * skin.height) / image.height) > 0.5
     );
   });
-  return hasNeck ? pose : null;
+  // A portrait that is printed on a garment has more of that garment above it.
+  const { width, height, data } = masks.clothes;
+  const noseRow = Math.max(0, Math.round((landmarks[JOINT.nose].y * height) / image.height));
+  const isPrint =
+    sumPlane({ width, height, data: data.subarray(0, noseRow * width) }) >
+    MAX_HEADWEAR_FRACTION * sumPlane(masks.clothes);
+  return hasNeck && !isPrint ? pose : null;
 }
 
 export function hasVisibleSkin(masks: PartMasks): boolean {

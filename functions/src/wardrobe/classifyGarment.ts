@@ -26,7 +26,7 @@ export function classifyGarment(
   classifier = categoryModel as LinearClassifier<GarmentCategory>,
 ): GarmentCategory {
   const [{ label }] = predictClasses(classifier, getCategoryFeatures(garment));
-  return garment.source === 'productShot' ? correctByProportions(label, garment.mask) : label;
+  return correctByProportions(label, garment);
 }
 
 /** The silhouette, followed by the MobileNet activations of three horizontal bands of the garment. */
@@ -60,17 +60,19 @@ function getSymmetricSilhouette(mask: Plane, box: Box): Plane {
 }
 
 /** The classifier is fitted on home photos, where a long fitted top has the outline of a dress. */
-function correctByProportions(category: GarmentCategory, mask: Plane): GarmentCategory {
+function correctByProportions(
+  category: GarmentCategory,
+  { source, mask }: LooseGarment,
+): GarmentCategory {
   const { left, top, width, height } = getMaskBox(mask);
   const isSplit = (startLevel: number, endLevel: number): boolean =>
     meanBy(range(Math.round(top + startLevel * height), Math.round(top + endLevel * height)), y =>
       findGap(getRowRuns(mask, y), left + width / 2, 0.15 * width) ? 1 : 0,
     ) > MIN_SPLIT_ROW_FRACTION;
-  if (category === 'shoes' || category === 'accessory') return category;
+  const upperCategory = height / width > MIN_DRESS_ASPECT_RATIO ? 'dress' : 'top';
+  const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(0.1, 0.3);
+  if (hasStraps) return upperCategory;
+  if (source === 'homePhoto' || category === 'shoes' || category === 'accessory') return category;
   if (height / width > MIN_TROUSERS_ASPECT_RATIO && isSplit(0.6, 1)) return 'trousers';
-  const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(0.05, 0.25);
-  if (hasStraps || category === 'top' || category === 'dress') {
-    return height / width > MIN_DRESS_ASPECT_RATIO ? 'dress' : 'top';
-  }
-  return category;
+  return category === 'top' || category === 'dress' ? upperCategory : category;
 }

@@ -1,10 +1,12 @@
-import { createPlane } from '../../imaging/image';
+import { computePlane } from '../../imaging/image';
 import { clamp } from '../../imaging/math';
 import { dilateMask } from '../../imaging/morphology';
-import { drawTights, needsTights, restoreArms } from './draw/drawLimbs';
+import { getLowerLegSections } from './body/bodyRegions';
+import { drawTights, needsTights } from './draw/drawTights';
 import { eraseClothes } from './draw/eraseClothes';
-import { type Canvas, cutLayer, drawLayer } from './draw/Layer';
+import { type Canvas, drawLayer, restorePhoto } from './draw/Layer';
 import { createFabric, rasterizeMeshes } from './draw/rasterizeMesh';
+import { restoreArms } from './draw/restoreArms';
 import { fitLowerGarment } from './fit/fitLowerGarment';
 import type { LowerPattern } from './pattern/Pattern';
 
@@ -16,32 +18,31 @@ export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
     (_value, x) => body.getTopHemY?.(x) ?? waistY,
   );
   const ankleY = Math.max(...body.legs.map(({ joints }) => joints[2].y));
+  const coversLegs = pattern.kind === 'trousers' || needsTights(body, hemY);
   const arms = dilateMask(body.armMask, 2).data;
 
-  eraseClothes(canvas, (index, x, y) => y > topHemYs[x] && y < ankleY && arms[index] < 0.5);
-  if (pattern.kind !== 'trousers' && needsTights(body, hemY)) drawTights(canvas);
+  eraseClothes(
+    canvas,
+    (index, x, y) => y > topHemYs[x] && y < ankleY && arms[index] < 0.5,
+    coversLegs ? getLowerLegSections(body) : [],
+  );
+  if (coversLegs && pattern.kind !== 'trousers') drawTights(canvas);
   const fabric = createFabric(canvas, pattern.texture.image, scale);
   drawLayer(
     canvas,
     rasterizeMeshes(canvas, meshes, { ...fabric, alpha: pattern.texture.alpha }),
     0.3,
   );
-  restoreTop(canvas, waistY, topHemYs);
-  restoreArms(canvas, 'skinAndSleeves');
+  restoreTop(canvas, topHemYs);
+  restoreArms(canvas);
 }
 
 /** Redraws the part of the old top that hangs over the new waistband. */
-function restoreTop(canvas: Canvas, waistY: number, topHemYs: number[]): void {
-  const { image, bodyMask, torsoLengthPx } = canvas.body;
-  const mask = createPlane(image);
-  const fadeHeightPx = 0.15 * torsoLengthPx;
-  topHemYs.forEach((hemY, x) => {
-    for (let y = Math.round(waistY - 2 * fadeHeightPx); y < Math.min(hemY, image.height); y++) {
-      mask.data[y * image.width + x] =
-        bodyMask.data[y * image.width + x] *
-        clamp(hemY - y) *
-        clamp(2 + (y - waistY) / fadeHeightPx);
-    }
-  });
-  drawLayer(canvas, cutLayer(canvas, image, mask), 0.25);
+function restoreTop(canvas: Canvas, topHemYs: number[]): void {
+  const { image, masks } = canvas.body;
+  const mask = computePlane(
+    image,
+    (index, x, y) => (1 - masks.background.data[index]) * clamp(topHemYs[x] - y),
+  );
+  restorePhoto(canvas, mask);
 }

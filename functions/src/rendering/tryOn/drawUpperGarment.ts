@@ -1,47 +1,73 @@
+import { meanBy } from 'es-toolkit';
+import { samplePlane } from '../../imaging/image';
 import { rasterizePolygons } from '../../imaging/morphology';
 import type { Body } from './body/Body';
-import { getTopHemRange, getTorsoPolygon } from './body/bodyRegions';
+import { getLowerLegSections, getTopHemRange, getTorsoPolygon } from './body/bodyRegions';
+import { getLevelY } from './body/Figure';
 import { getLimbPolygon } from './body/measureLimb';
-import { CROTCH_LEVEL } from './body/measureTorso';
-import { drawBareArm, drawTights, extendSkin, needsTights, restoreArms } from './draw/drawLimbs';
+import { ARMPIT_LEVEL, CROTCH_LEVEL } from './body/measureTorso';
+import { drawBareArm } from './draw/drawBareArm';
 import { drawNeckline, getNeckPolygon } from './draw/drawNeckline';
+import { drawTights, needsTights } from './draw/drawTights';
 import { eraseClothes } from './draw/eraseClothes';
 import { type Canvas, drawLayer } from './draw/Layer';
 import { createFabric, rasterizeMeshes } from './draw/rasterizeMesh';
+import { restoreArms } from './draw/restoreArms';
 import { fitUpperGarment } from './fit/fitUpperGarment';
+import type { Mesh } from './fit/Mesh';
 import type { UpperPattern } from './pattern/Pattern';
 
 /** A sleeveless garment is layered over an old top whose sleeves cover more of the arm than this. */
 const MAX_REMOVED_SLEEVE_COVERAGE = 0.5;
+/** Or if it would leave bare more than this fraction of the shoulders and the upper chest. */
+const MAX_UNCOVERED_YOKE = 0.3;
 const MIN_SLEEVE_COVERAGE = 0.05;
 
 export function drawUpperGarment(canvas: Canvas, pattern: UpperPattern): void {
   const { body } = canvas;
   const { torso, sleeves, hemY, scale } = fitUpperGarment(body, pattern);
   const fabric = createFabric(canvas, pattern.texture.image, scale);
-  const isLayered =
-    sleeves.length === 0 &&
-    body.arms.every(({ coverage }) => coverage > MAX_REMOVED_SLEEVE_COVERAGE);
+  const isLayered = sleeves.length === 0 && wouldUncoverSkin(body, pattern, torso);
   const hasTights = pattern.kind === 'dress' && needsTights(body, hemY);
-  const skin = extendSkin(body);
 
-  eraseClothes(canvas, createEraseTest(body, pattern, hemY, isLayered));
+  eraseClothes(
+    canvas,
+    createEraseTest(body, pattern, hemY, isLayered),
+    hasTights ? getLowerLegSections(body) : [],
+  );
   if (hasTights) drawTights(canvas);
-  if (!isLayered && pattern.kind !== 'outerwear') drawNeckline(canvas, skin);
+  if (!isLayered && pattern.kind !== 'outerwear') drawNeckline(canvas);
   const uncoveredArms = isLayered
     ? []
     : body.arms.filter(
         ({ coverage }, index) => coverage > (sleeves[index]?.reach ?? MIN_SLEEVE_COVERAGE),
       );
-  if (sleeves.length === 0) uncoveredArms.forEach(arm => drawBareArm(canvas, arm, skin));
+  if (sleeves.length === 0) uncoveredArms.forEach(arm => drawBareArm(canvas, arm, 'shoulder'));
   drawLayer(
     canvas,
     rasterizeMeshes(canvas, [torso], { ...fabric, alpha: pattern.texture.alpha }),
     0.35,
   );
-  restoreArms(canvas, isLayered ? 'skinAndSleeves' : 'skin');
-  if (sleeves.length > 0) uncoveredArms.forEach(arm => drawBareArm(canvas, arm, skin));
+  restoreArms(canvas, isLayered ? undefined : sleeves.map(({ reach }) => reach));
+  uncoveredArms.forEach(arm => drawBareArm(canvas, arm, 'armpit'));
   for (const { mesh } of sleeves) drawLayer(canvas, rasterizeMeshes(canvas, [mesh], fabric), 0.22);
+}
+
+function wouldUncoverSkin(body: Body, { texture }: UpperPattern, torso: Mesh): boolean {
+  const yoke = torso
+    .slice(2)
+    .flat()
+    .filter(({ target }) => target.y < getLevelY(body, ARMPIT_LEVEL));
+  const uncoveredFraction = meanBy(
+    yoke,
+    ({ source, target }) =>
+      samplePlane(body.masks.clothes, target.x, target.y) *
+      (1 - samplePlane(texture.alpha, source.x, source.y)),
+  );
+  return (
+    uncoveredFraction > MAX_UNCOVERED_YOKE ||
+    body.arms.every(({ coverage }) => coverage > MAX_REMOVED_SLEEVE_COVERAGE)
+  );
 }
 
 /** The old garment is erased where it sticks out beside the body, and with a dress, down the legs. */

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import type { GarmentCategory } from '../../../../contract/analyze';
-import { cloneImage, type RgbImage } from '../../imaging/image';
-import { addPlanes, invertMask, smoothstepPlane } from '../../imaging/planeArithmetic';
+import { cloneImage, createPlane, type RgbImage } from '../../imaging/image';
+import { addPlanes, invertMask } from '../../imaging/planeArithmetic';
 import { createRandom, type Random } from '../../imaging/random';
 import { padPlane, pasteImage } from '../../imaging/resample';
 import { translatePose } from '../../vision/pose';
@@ -10,7 +10,7 @@ import type { Rendering } from '../Rendering';
 import type { Body } from './body/Body';
 import { detectBody } from './body/detectBody';
 import { estimateLighting } from './draw/estimateLighting';
-import { type Canvas, cutLayer, drawLayer } from './draw/Layer';
+import { type Canvas, restorePhoto } from './draw/Layer';
 import { drawLowerGarment } from './drawLowerGarment';
 import { drawUpperGarment } from './drawUpperGarment';
 import { createPattern } from './pattern/createPattern';
@@ -51,11 +51,11 @@ export function dressBody(body: Body, pattern: Pattern, random: Random): RgbImag
     random,
     image: cloneImage(image),
     personMask: invertMask(masks.background),
+    drawnMask: createPlane(image),
     lighting: estimateLighting(body, random),
   };
   if ('sleeves' in pattern) drawUpperGarment(canvas, pattern);
   else drawLowerGarment(canvas, pattern);
-  const head = smoothstepPlane(0.25, 0.85, addPlanes(masks.hair, masks.faceSkin));
-  drawLayer(canvas, cutLayer(canvas, image, head), 0.2);
+  restorePhoto(canvas, addPlanes(masks.hair, masks.faceSkin));
   return canvas.image;
 }

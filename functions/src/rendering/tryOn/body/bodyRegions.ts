@@ -1,17 +1,19 @@
 import { smoothOpenCurve } from '../../../imaging/curves';
 import { getDistance, lerpPoint, type Point } from '../../../imaging/geometry';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import { castRay, movePoint, resamplePolyline } from '../../../imaging/polyline';
+import { castRay, getDirection, movePoint, resamplePolyline } from '../../../imaging/polyline';
 import type { Span } from '../../../imaging/runs';
 import { getLinearSpace, interpolateSeries } from '../../../imaging/series';
 import { createSpan, type CrossSection, getEdge, SIDES } from '../outline';
 import type { Body } from './Body';
 import { getLevelY } from './Figure';
-import { getCrossSection, getSectionsUpTo, type Limb, type LimbSection } from './measureLimb';
+import { getCrossSection, type Limb, type LimbSection } from './measureLimb';
 import { ARMPIT_LEVEL } from './measureTorso';
 
 const WAIST_LEVEL = { min: 0.5, typical: 0.68, max: 0.8 };
 const SLEEVE_CAP_SECTION_COUNT = 5;
+export const ARMPIT_SECTION_INDEX = 9;
+const ELBOW_SECTION_INDEX = 20;
 /** How far a sleeve overlaps the torso at the armhole, in breadths. */
 const ARMHOLE_OVERLAP = 0.02;
 
@@ -55,12 +57,13 @@ export function getTorsoPolygon(body: Body, endLevel: number, insetPx = 0): Poin
   return [...leftHalf, ...rightHalf.reverse()];
 }
 
-/** Returns the horizontal extent of a leg at `y`. */
-export function getLegSpan(
-  { sections }: Limb,
-  y: number,
-  radius: 'radiusPx' | 'bareRadiusPx',
-): Span {
+/** Returns both legs from below the hands to above the shoes. */
+export function getLowerLegSections({ legs }: Body): LimbSection[][] {
+  return legs.map(({ bareSections }) => bareSections.slice(bareSections.length / 3, -1));
+}
+
+/** Returns the horizontal extent of a bare leg at `y`. */
+export function getLegSpan({ bareSections: sections }: Limb, y: number): Span {
   const ys = sections.map(({ center }) => center.y);
   const centerX = interpolateSeries(
     ys,
@@ -73,25 +76,18 @@ export function getLegSpan(
       side *
         interpolateSeries(
           ys,
-          sections.map(section => section[radius]),
+          sections.map(({ radiusPx }) => radiusPx),
           y,
         ),
   );
 }
 
 /**
- * Returns a tube over `arm` from the top of the shoulder to `reach`. Its inner edge runs down the
+ * Extends the tube of `sections` up over the shoulder of `arm`. Its inner edge runs down the
  * armhole to the armpit, and its outer edge rounds the shoulder.
  */
-export function getSleeveSections(
-  body: Body,
-  arm: Limb,
-  reach: number,
-  getRadiusPx: (section: LimbSection, fraction: number) => number,
-): CrossSection[] {
-  const tube = getSectionsUpTo(arm, reach).map((section, index) =>
-    getCrossSection(section, getRadiusPx(section, index / (arm.sections.length - 1))),
-  );
+export function getSleeveSections(body: Body, arm: Limb, sections: LimbSection[]): CrossSection[] {
+  const tube = sections.map(section => getCrossSection(section));
   const shoulderLine = body.shoulderLines[SIDES.indexOf(arm.side)];
   const overlapPx = arm.side * ARMHOLE_OVERLAP * body.breadthPx;
   const tip = shoulderLine[shoulderLine.length - 1];
@@ -104,13 +100,35 @@ export function getSleeveSections(
     SLEEVE_CAP_SECTION_COUNT,
   );
   const outers = [...cap.slice(0, -1), ...tube.map(({ outer }) => outer)];
-  const armpitIndex = SLEEVE_CAP_SECTION_COUNT + 4;
   return outers.map((outer, index) => {
-    const armholePoint = lerpPoint(armholeTop, armpit, Math.min(1, (index + 1) / armpitIndex));
+    const armholePoint = lerpPoint(
+      armholeTop,
+      armpit,
+      Math.min(1, (index + 1) / ARMPIT_SECTION_INDEX),
+    );
     const { inner } = tube[Math.max(0, index - cap.length + 1)];
+    // An upper arm is beside the chest or behind it, but a cuff must still enclose the arm.
+    const overlapDepthPx = Math.max(
+      0,
+      arm.side * (getEdge(body.torso(inner.y), arm.side) - inner.x) -
+        ARMHOLE_OVERLAP * body.breadthPx,
+    );
+    const hiddenFraction =
+      smoothstep(ELBOW_SECTION_INDEX + 3, ELBOW_SECTION_INDEX - 5, index) *
+      smoothstep(outers.length + 2, outers.length - 6, index);
+    const visibleInner = {
+      x:
+        inner.x +
+        arm.side * Math.min(overlapDepthPx, getDistance(outer, inner) / 3) * hiddenFraction,
+      y: inner.y,
+    };
     return {
       outer,
-      inner: lerpPoint(armholePoint, inner, smoothstep(armpitIndex - 2, armpitIndex + 3, index)),
+      inner: lerpPoint(
+        armholePoint,
+        visibleInner,
+        smoothstep(ARMPIT_SECTION_INDEX - 2, ARMPIT_SECTION_INDEX + 3, index),
+      ),
     };
   });
 }
@@ -124,11 +142,10 @@ function findShoulderCorner(
 ): Point {
   const middle = lerpPoint(tip, armEdge, 0.5);
   const chordPx = getDistance(tip, armEdge);
-  const distancePx = getDistance(joint, middle) || 1;
-  const direction = { x: (middle.x - joint.x) / distancePx, y: (middle.y - joint.y) / distancePx };
+  const direction = getDirection(joint, middle);
   return movePoint(
     middle,
     direction,
-    1.5 * Math.max(0.08 * chordPx, 2 + castRay(bodyMask, middle, direction, 0.25 * chordPx)),
+    1.35 * Math.max(0.08 * chordPx, 1 + castRay(bodyMask, middle, direction, 0.18 * chordPx)),
   );
 }

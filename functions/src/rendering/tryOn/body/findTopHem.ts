@@ -1,4 +1,5 @@
 import { maxBy, median, range, sum } from 'es-toolkit';
+import type { Plane } from '../../../imaging/image';
 import { clamp, lerp } from '../../../imaging/math';
 import {
   applyMedianFilter,
@@ -12,6 +13,7 @@ import { type Figure, getLevelY } from './Figure';
 // Ranges of levels.
 const TOP_SAMPLE_LEVELS = [0.2, 0.52];
 const BOTTOM_SAMPLE_LEVELS = [1.1, 1.45];
+const MIDRIFF_LEVELS = [0.5, 0.9];
 const SEARCH_LEVELS = [0.4, 1.35];
 
 const COLUMN_COUNT = 40;
@@ -26,10 +28,14 @@ const MAX_HEM_DEVIATION = 0.09;
  * Returns the y, for each x, at which the trousers or the skirt begin to show below the top.
  * Returns null for a dress, or for two pieces of one color.
  */
-export function findTopHem(figure: Figure, torso: Outline): ((x: number) => number) | null {
+export function findTopHem(
+  figure: Figure,
+  torso: Outline,
+  armMask: Plane,
+): ((x: number) => number) | null {
   const { image, masks } = figure;
   const { left, right } = torso(getLevelY(figure, 0.85));
-  const xs = getLinearSpace(0.04, 0.96, COLUMN_COUNT).map(fraction =>
+  const xs = getLinearSpace(0.08, 0.92, COLUMN_COUNT).map(fraction =>
     Math.round(clamp(lerp(left, right, fraction), 0, image.width - 1)),
   );
   const getRows = (levels: number[]): number[] => {
@@ -51,21 +57,23 @@ export function findTopHem(figure: Figure, torso: Outline): ((x: number) => numb
     return histogram;
   });
 
+  const separation =
+    sum(topHistogram.map((share, bin) => Math.abs(share - bottomHistogram[bin]))) / 2;
+  const rows = getRows(SEARCH_LEVELS);
+  const centerX = xs[COLUMN_COUNT / 2];
+  const hasBareMidriff = getRows(MIDRIFF_LEVELS)
+    .map(y => y * image.width + centerX)
+    .some(index => masks.bodySkin.data[index] - armMask.data[index] > 0.9);
+  if (separation < MIN_COLOR_SEPARATION && !hasBareMidriff) return null;
+
   // A color that neither sample has, such as a belt's, counts as part of the lower garment.
   const getTopEvidence = (index: number): number => {
+    if (armMask.data[index] > 0.5) return 0;
     if (masks.bodySkin.data[index] > 0.5) return 1;
+    if (hasBareMidriff) return -0.01;
     const [top, bottom] = [topHistogram[getBin(index)], bottomHistogram[getBin(index)] + 0.0005];
     return (masks.clothes.data[index] * (top - bottom)) / (top + bottom + 0.001);
   };
-  const rows = getRows(SEARCH_LEVELS);
-  const centerX = xs[COLUMN_COUNT / 2];
-  const hasBareMidriff = rows.some(
-    y => y < figure.hipCenter.y && masks.bodySkin.data[y * image.width + centerX] > 0.9,
-  );
-  const separation =
-    sum(topHistogram.map((share, bin) => Math.abs(share - bottomHistogram[bin]))) / 2;
-  if (separation < MIN_COLOR_SEPARATION && !hasBareMidriff) return null;
-
   const splitScores = xs.map(x => {
     let score = 0;
     return rows.map(y => (score += getTopEvidence(y * image.width + x)));

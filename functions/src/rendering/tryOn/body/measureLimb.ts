@@ -1,9 +1,16 @@
-import { median } from 'es-toolkit';
+import { median, range } from 'es-toolkit';
+import { quantile } from 'simple-statistics';
 import { smoothOpenCurve } from '../../../imaging/curves';
 import { lerpPoint, type Point } from '../../../imaging/geometry';
 import { samplePlane } from '../../../imaging/image';
 import { clamp } from '../../../imaging/math';
-import { castRay, getPolylineNormal, movePoint, resamplePolyline } from '../../../imaging/polyline';
+import {
+  castRay,
+  getDirection,
+  getPolylineNormal,
+  movePoint,
+  resamplePolyline,
+} from '../../../imaging/polyline';
 import {
   applyMedianFilter,
   fillSeriesGaps,
@@ -11,11 +18,10 @@ import {
   interpolateSeries,
   smoothSeries,
 } from '../../../imaging/series';
-import type { PoseLandmark } from '../../../vision/pose';
 import type { CrossSection, Side } from '../outline';
 import type { Figure } from './Figure';
 
-export const LIMB_SECTION_COUNT = 31;
+const LIMB_SECTION_COUNT = 31;
 
 /** A typical limb's radius in breadths, at even steps from its root to its end. */
 export const ARM_RADII = [0.16, 0.155, 0.14, 0.122, 0.122, 0.1, 0.078];
@@ -23,102 +29,172 @@ export const LEG_RADII = [0.28, 0.255, 0.21, 0.165, 0.172, 0.135, 0.095];
 
 /** An edge further than this many typical radii from the bone belongs to something else. */
 const MAX_EDGE_DISTANCE = 2.1;
+/** In these sections a strap can interrupt the skin, so rays continue across clothes. */
+const ROOT_SECTION_COUNT = 5;
 const BUILD_RANGE = [0.85, 1.45] as const;
+
+/** A sleeve or a trouser leg can reach this far beyond the last joint, in breadths. */
+const MAX_CUFF_OVERHANG = 0.22;
 
 export interface LimbSection {
   center: Point;
   /** The unit vector away from the body's midline. */
   outward: Point;
-  /** With the clothes that the person wears. */
   radiusPx: number;
-  bareRadiusPx: number;
 }
 
 export interface Limb {
   side: Side;
   /** The root, the middle joint and the end. */
-  joints: PoseLandmark[];
+  joints: Point[];
+  /** With the clothes that the person wears. */
   sections: LimbSection[];
+  /** Without them: measured where skin shows, and estimated elsewhere. */
+  bareSections: LimbSection[];
   /** The fraction of the limb, from its root, that clothes cover. */
   coverage: number;
+}
+
+interface Probe {
+  point: Point;
+  outward: Point;
+  typicalPx: number;
+  isBare: boolean;
+  /** The distances to the limb's edges; null where an edge is hidden. */
+  outerPx: number | null;
+  innerPx: number | null;
 }
 
 /** Measures an arm or a leg with rays from its bones. A hidden edge takes the typical proportions. */
 export function measureLimb(
   figure: Figure,
   side: Side,
-  jointIndices: number[],
+  [root, middle, lastJoint]: Point[],
   typicalRadii: number[],
 ): Limb {
-  const joints = jointIndices.map(index => figure.pose.landmarks[index]);
-  const [root, middle, end] = joints;
-  const bone = resamplePolyline(
-    smoothOpenCurve([root, lerpPoint(root, middle, 0.6), middle, lerpPoint(middle, end, 0.4), end]),
-    LIMB_SECTION_COUNT,
-  );
+  const direction = getDirection(middle, lastJoint);
+  const end = movePoint(lastJoint, direction, measureCuffOverhang(figure, lastJoint, direction));
+  const curve = smoothOpenCurve([
+    root,
+    lerpPoint(root, middle, 0.6),
+    middle,
+    lerpPoint(middle, end, 0.4),
+    end,
+  ]);
+  const bone = resamplePolyline(curve, LIMB_SECTION_COUNT);
   const probes = bone.map((point, index) => {
     const outward = movePoint({ x: 0, y: 0 }, getPolylineNormal(bone, index), side);
-    const typicalPx =
-      figure.breadthPx *
-      interpolateSeries(
-        getLinearSpace(0, bone.length - 1, typicalRadii.length),
-        typicalRadii,
-        index,
-      );
-    return {
+    const typicalRadius = interpolateSeries(
+      getLinearSpace(0, bone.length - 1, typicalRadii.length),
+      typicalRadii,
+      index,
+    );
+    return probeEdges(
+      figure,
       point,
       outward,
-      typicalPx,
-      ...probeEdges(figure, point, outward, MAX_EDGE_DISTANCE * typicalPx),
-    };
+      typicalRadius * figure.breadthPx,
+      index < ROOT_SECTION_COUNT,
+    );
   });
 
-  const ratios = probes.map(({ outerPx, innerPx, typicalPx }) =>
-    outerPx === null || innerPx === null
-      ? null
-      : Math.max(0.7, (outerPx + innerPx) / 2 / typicalPx),
+  const build = clamp(
+    median([
+      1,
+      ...probes.filter(({ isBare }) => isBare).flatMap(probe => getThickness(probe) ?? []),
+    ]),
+    ...BUILD_RANGE,
   );
-  const bareRatios = ratios.filter(
-    (ratio, index): ratio is number => ratio !== null && probes[index].isBare,
+  const sections = fitSections(probes, build);
+  const bareIndex = probes.findIndex((_probe, index) =>
+    probes.slice(index, index + 3).every(({ isBare }) => isBare),
   );
-  const build = clamp(median([1, ...bareRatios]), ...BUILD_RANGE);
-  const radiiPx = cleanSeries(ratios.with(0, build), build).map(
-    (ratio, index) => ratio * probes[index].typicalPx,
+  // Clothes lie close on the shoulder and at the cuff; between them they say little about the limb.
+  const bareProbes = probes.map((probe, index) =>
+    probe.isBare || index < 2 || index > probes.length - 3
+      ? { ...probe, innerPx: probe.isBare ? probe.innerPx : null }
+      : { ...probe, outerPx: null, innerPx: null },
+  );
+  const bareSections =
+    bareIndex < 0 ? shrinkSections(sections, probes) : fitSections(bareProbes, build);
+  return {
+    side,
+    joints: [root, middle, end],
+    sections,
+    bareSections,
+    coverage: bareIndex < 0 ? 1 : bareIndex / (probes.length - 1),
+  };
+}
+
+function measureCuffOverhang({ masks, breadthPx }: Figure, joint: Point, direction: Point): number {
+  const maxDistancePx = MAX_CUFF_OVERHANG * breadthPx;
+  const skinDistancePx = range(Math.round(1.6 * maxDistancePx)).find(distancePx => {
+    const { x, y } = movePoint(joint, direction, distancePx);
+    return samplePlane(masks.bodySkin, x, y) > 0.5;
+  });
+  return skinDistancePx ?? castRay(masks.clothes, joint, direction, maxDistancePx);
+}
+
+/** Returns the measured radius relative to the typical one. */
+function getThickness({ outerPx, innerPx, typicalPx }: Probe): number | null {
+  return outerPx === null || innerPx === null
+    ? null
+    : Math.max(0.7, (outerPx + innerPx) / 2 / typicalPx);
+}
+
+function fitSections(probes: Probe[], build: number): LimbSection[] {
+  const radiiPx = cleanSeries(probes.map(getThickness).with(0, build), build).map(
+    (thickness, index) => thickness * probes[index].typicalPx,
   );
   const offsetsPx = cleanSeries(
     probes.map(({ outerPx }, index) => (outerPx === null ? null : outerPx - radiiPx[index])),
     0,
   );
-  const bareIndex = probes.findIndex((_probe, index) =>
-    probes.slice(index, index + 3).every(({ isBare }) => isBare),
-  );
-  return {
-    side,
-    joints,
-    coverage: bareIndex < 0 ? 1 : bareIndex / (probes.length - 1),
-    sections: probes.map(({ point, outward, typicalPx, isBare }, index) => ({
-      center: movePoint(point, outward, offsetsPx[index]),
-      outward,
-      radiusPx: radiiPx[index],
-      bareRadiusPx: isBare ? radiiPx[index] : Math.min(radiiPx[index], build * typicalPx),
-    })),
-  };
+  return probes.map(({ point, outward }, index) => ({
+    center: movePoint(point, outward, offsetsPx[index]),
+    outward,
+    radiusPx: radiiPx[index],
+  }));
 }
 
-export function getCrossSection({ center, outward }: LimbSection, radiusPx: number): CrossSection {
+/** Estimates a fully clothed limb: typical proportions, as thick as its narrowest parts allow. */
+function shrinkSections(sections: LimbSection[], probes: Probe[]): LimbSection[] {
+  const build = clamp(
+    quantile(
+      sections.map(({ radiusPx }, index) => radiusPx / probes[index].typicalPx),
+      0.2,
+    ),
+    ...BUILD_RANGE,
+  );
+  const offsetsPx = probes.map(
+    ({ point, outward }, index) =>
+      (sections[index].center.x - point.x) * outward.x +
+      (sections[index].center.y - point.y) * outward.y,
+  );
+  return smoothSeries(offsetsPx, 2.5).map((offsetPx, index) => {
+    const { point, outward, typicalPx } = probes[index];
+    return { center: movePoint(point, outward, offsetPx), outward, radiusPx: build * typicalPx };
+  });
+}
+
+export function getCrossSection(
+  { center, outward, radiusPx }: LimbSection,
+  radiusScale = 1,
+): CrossSection {
+  const distancePx = radiusScale * radiusPx;
   return {
-    outer: movePoint(center, outward, radiusPx),
-    inner: movePoint(center, outward, -radiusPx),
+    outer: movePoint(center, outward, distancePx),
+    inner: movePoint(center, outward, -distancePx),
   };
 }
 
 export function getLimbPolygon(sections: LimbSection[], radiusScale: number): Point[] {
-  const edges = sections.map(section => getCrossSection(section, radiusScale * section.radiusPx));
+  const edges = sections.map(section => getCrossSection(section, radiusScale));
   return [...edges.map(({ outer }) => outer), ...edges.map(({ inner }) => inner).reverse()];
 }
 
 /** Returns the sections from the limb's root to `fraction` of its length. */
-export function getSectionsUpTo({ sections }: Limb, fraction: number): LimbSection[] {
+export function getSectionsUpTo(sections: LimbSection[], fraction: number): LimbSection[] {
   return sections.slice(0, Math.max(2, 1 + Math.round(fraction * (sections.length - 1))));
 }
 
@@ -126,11 +202,18 @@ function probeEdges(
   { masks, bodyMask }: Figure,
   point: Point,
   outward: Point,
-  maxDistancePx: number,
-): { isBare: boolean; outerPx: number | null; innerPx: number | null } {
+  typicalPx: number,
+  isAtRoot: boolean,
+): Probe {
+  const maxDistancePx = MAX_EDGE_DISTANCE * typicalPx;
   const isBare = samplePlane(masks.bodySkin, point.x, point.y) > 0.5;
   const [outerPx, innerPx] = [outward, { x: -outward.x, y: -outward.y }].map(direction => {
-    const distancePx = castRay(isBare ? masks.bodySkin : bodyMask, point, direction, maxDistancePx);
+    const distancePx = castRay(
+      isBare && !isAtRoot ? masks.bodySkin : bodyMask,
+      point,
+      direction,
+      maxDistancePx,
+    );
     const beyond = movePoint(point, direction, distancePx + 1);
     const isHidden =
       distancePx === 0 ||
@@ -138,7 +221,7 @@ function probeEdges(
       samplePlane(masks.hair, beyond.x, beyond.y) > 0.5;
     return isHidden ? null : distancePx;
   });
-  return { isBare, outerPx, innerPx };
+  return { point, outward, typicalPx, isBare, outerPx, innerPx };
 }
 
 function cleanSeries(values: (number | null)[], fallback: number): number[] {

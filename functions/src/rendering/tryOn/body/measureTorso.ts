@@ -9,7 +9,7 @@ import {
   interpolateSeries,
   smoothSeries,
 } from '../../../imaging/series';
-import { createOutline, type Outline, type Side, SIDES } from '../outline';
+import { createOutline, getOutermost, type Outline, type Side, SIDES } from '../outline';
 import { type Figure, getLevelY } from './Figure';
 
 export const ARMPIT_LEVEL = 0.24;
@@ -18,6 +18,8 @@ export const CROTCH_LEVEL = 1.22;
 /** A typical torso's half width, in breadths. */
 const TYPICAL_TORSO = { levels: [0, 0.25, 0.6, 1, 1.2], halfWidths: [0.5, 0.45, 0.4, 0.52, 0.54] };
 const WIDTH_RATIO_RANGE = [0.6, 1.5] as const;
+/** In breadths. */
+const MAX_HIP_FLARE = 0.06;
 const ROW_COUNT = 36;
 
 /** The side of the neck, as a fraction of the way from the midline to the shoulder joint. */
@@ -40,7 +42,12 @@ export function measureTorso(figure: Figure, armMask: Plane): Outline {
         smoothstep(0.12, 0.36, level),
       );
     });
-    return applyMedianFilter(edges, 3);
+    // Below the hip joints, anything that keeps widening is a skirt.
+    const hipX = interpolateSeries(levels, edges, 0.95) + side * MAX_HIP_FLARE * figure.breadthPx;
+    return applyMedianFilter(
+      edges.map((x, index) => (levels[index] > 0.95 ? getOutermost(-side, x, hipX) : x)),
+      3,
+    );
   });
   return createOutline(
     levels.map(level => getLevelY(figure, level)),

@@ -1,17 +1,20 @@
 import { blurPlane } from '../../../imaging/blur';
-import { createPlane, type RgbImage } from '../../../imaging/image';
+import { createPlane } from '../../../imaging/image';
 import { smoothstep } from '../../../imaging/math';
 import { visitPolygonPixels } from '../../../imaging/paint';
 import type { Point } from '../../../imaging/geometry';
 import { JOINT } from '../../../vision/pose';
 import type { Body } from '../body/Body';
 import { getTorsoPolygon } from '../body/bodyRegions';
+import { extendColors } from '../pattern/createTexture';
+import { addSkinGrain } from './drawBareArm';
 import { type Canvas, cutLayer, drawLayer } from './Layer';
 
 /** The lowest level at which skin is ever drawn: an ordinary neckline. Below it the old top stays. */
-export const MAX_NECKLINE_LEVEL = 0.17;
+const MAX_NECKLINE_LEVEL = 0.17;
 /** In breadths. */
 const NECK_HALF_WIDTH = 0.165;
+const SKIN_CELL_SIZE = 0.05;
 const BLEND_SIGMA = 0.018;
 
 export function getNeckPolygon({ shoulderCenter, pose, breadthPx }: Body): Point[] {
@@ -27,8 +30,9 @@ export function getNeckPolygon({ shoulderCenter, pose, breadthPx }: Body): Point
 }
 
 /** Replaces the old collar and straps with skin, on the neck and the top of the shoulders. */
-export function drawNeckline(canvas: Canvas, skin: RgbImage): void {
+export function drawNeckline(canvas: Canvas): void {
   const { body } = canvas;
+  const skin = extendColors(body.image, body.masks.bodySkin, SKIN_CELL_SIZE * body.breadthPx);
   const proximity = blurPlane(body.masks.clothes, BLEND_SIGMA * body.breadthPx).data;
   const mask = createPlane(skin);
   visitPolygonPixels(
@@ -42,5 +46,5 @@ export function drawNeckline(canvas: Canvas, skin: RgbImage): void {
         (1 - body.masks.background.data[index]);
     },
   );
-  drawLayer(canvas, cutLayer(canvas, skin, mask));
+  drawLayer(canvas, addSkinGrain(cutLayer(canvas, skin, mask)));
 }

@@ -4,17 +4,36 @@ import { createPlane } from '../../../imaging/image';
 import { inpaintImage } from '../../../imaging/inpaint';
 import { smoothstep } from '../../../imaging/math';
 import { erodeMask } from '../../../imaging/morphology';
+import { visitPolygonPixels } from '../../../imaging/paint';
+import { addPlanes, multiplyPlanes } from '../../../imaging/planeArithmetic';
 import { resizePlane, scaleSize } from '../../../imaging/resample';
+import { getLimbPolygon, type LimbSection } from '../body/measureLimb';
 import type { Canvas } from './Layer';
 
 const FRINGE_SIGMA_PX = 3.75;
 
-/** Replaces the old clothes, and their fringe, with background wherever `isErased` holds. */
+/**
+ * Replaces the old clothes, and their fringe, with background wherever `isErased` holds.
+ * Slivers of skin beside the `coveredLimbs` go with them.
+ */
 export function eraseClothes(
   { body, image, personMask, random }: Canvas,
   isErased: (index: number, x: number, y: number) => boolean,
+  coveredLimbs: LimbSection[][],
 ): void {
-  const { clothes, background } = body.masks;
+  const { background } = body.masks;
+  const clothes = addPlanes(
+    body.masks.clothes,
+    multiplyPlanes(body.masks.accessories, body.armMask),
+  );
+  for (const sections of coveredLimbs.filter(({ length }) => length > 1)) {
+    visitPolygonPixels(
+      image,
+      [getLimbPolygon(sections, 1.7)],
+      0,
+      (index, coverage) => (clothes.data[index] += coverage * body.masks.bodySkin.data[index]),
+    );
+  }
   const proximity = blurPlane(clothes, FRINGE_SIGMA_PX).data;
   const hole = createPlane(image);
   for (let index = 0; index < proximity.length; index++) {

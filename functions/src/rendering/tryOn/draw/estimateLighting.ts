@@ -38,10 +38,11 @@ export function estimateLighting(body: Body, random: Random): Plane {
   );
   const centerX = body.shoulderCenter.x * scale;
   const sideGradient = estimateSideGradient(luma, resizePlane(body.masks.bodySkin, luma), centerX);
-  const { folds, confidence } = extractFolds(
-    luma,
-    erodeMask(resizePlane(body.masks.clothes, luma), 1),
-  );
+  const clothes = resizePlane(body.masks.clothes, luma);
+  // The waistband and pockets below the old top would show through a new top or dress.
+  const hemYs = range(luma.width).map(x => scale * (body.getTopHemY?.(x / scale) ?? Infinity));
+  const top = computePlane(luma, (index, x, y) => (y < hemYs[x] - 2 ? clothes.data[index] : 0));
+  const { folds, confidence } = extractFolds(luma, erodeMask(top, 1));
   const getNoise = createNoise2D(() => random.uniform());
 
   const gains = computePlane(luma, (index, x, y) => {
@@ -51,15 +52,7 @@ export function estimateLighting(body: Body, random: Random): Plane {
       DRAPE.amplitude *
       smoothstep(0, 0.8, level) *
       getNoise(x / DRAPE.widthPx + 0.6 * sway, y / DRAPE.lengthPx);
-    // Pockets and flies below the old top would show through a new top or dress.
-    const hemWeight = body.getTopHemY
-      ? smoothstep(-1, -5, y - body.getTopHemY(x / scale) * scale)
-      : 1;
-    const relief = lerp(
-      drape,
-      FOLD_GAIN * folds.data[index] + drape / 2,
-      confidence.data[index] * hemWeight,
-    );
+    const relief = lerp(drape, FOLD_GAIN * folds.data[index] + drape / 2, confidence.data[index]);
     return (
       exposure *
       (1 + sideGradient * clamp((x - centerX) / (0.6 * BREADTH_PX), -1, 1)) *

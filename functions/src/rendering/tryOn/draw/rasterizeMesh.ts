@@ -11,7 +11,7 @@ import { resizeImage, scaleSize } from '../../../imaging/resample';
 import type { Mesh, Vertex } from '../fit/Mesh';
 import { type Canvas, type Layer, LAYER_MARGIN } from './Layer';
 
-const EDGE_WIDTH_PX = 1.3;
+export const EDGE_WIDTH_PX = 1.3;
 /** Light that the surface reflects whatever its dye, in 8-bit levels; it shows folds on black. */
 const SHEEN_LEVEL = 28;
 
@@ -119,6 +119,6 @@ function shadePixel(
     const lowerValue = data[lower] + fractionX * (data[lower + 3] - data[lower]);
     const value = upperValue + (y - Math.floor(y)) * (lowerValue - upperValue);
     output.data[index * 3 + channel] =
-      value * gain + SHEEN_LEVEL * (gain - 0.9) * (1 - value / 255);
+      value * gain + SHEEN_LEVEL * (gain - 0.96) * (1 - value / 255);
   }
 }

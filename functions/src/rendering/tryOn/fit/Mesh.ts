@@ -25,6 +25,9 @@ export const WRAP_MAGNIFICATION = 1.1;
 /** Keeps the samples inside the garment's own edge, which is wavy and already shaded. */
 export const SOURCE_INSET = 0.96;
 
+/** A hem seen from above dips by this fraction of its half width. */
+export const HEM_SAG = 0.08;
+
 const EDGE_DARKENING = 0.24;
 
 /** Maps a column to its position on the body; `magnification` is the slope in the middle. */
@@ -37,20 +40,31 @@ export function getCylinderShade(position: number): number {
   return 1.02 - EDGE_DARKENING * (1 - Math.sqrt(1 - 0.97 * position ** 2));
 }
 
-export function getSectionPoint({ outer, inner }: CrossSection, position: number): Point {
+function getSectionPoint({ outer, inner }: CrossSection, position: number): Point {
   return lerpPoint(outer, inner, (position + 1) / 2);
 }
 
-/** Stretches the strip `sources` over the tube `targets`. */
-export function createTubeMesh(sources: CrossSection[], targets: CrossSection[]): Mesh {
+/**
+ * Stretches the strip `sources` over the tube `targets`. A strip that would be widened by more than
+ * `maxScale`, such as a half-hidden sleeve, is repeated in mirror image instead.
+ */
+export function createTubeMesh(
+  sources: CrossSection[],
+  targets: CrossSection[],
+  maxScale = Infinity,
+): Mesh {
   const [outers, inners] = [sources.map(({ outer }) => outer), sources.map(({ inner }) => inner)];
   const end = targets[targets.length - 1];
   return targets.map((target, index) => {
     const fraction = index / (targets.length - 1);
     const source = { outer: sampleCurve(outers, fraction), inner: sampleCurve(inners, fraction) };
     const radiusPx = getDistance(target.outer, target.inner) / 2;
+    const repeatCount = Math.max(
+      1,
+      (2 * radiusPx) / (maxScale * (1 + getDistance(source.outer, source.inner))),
+    );
     return COLUMN_POSITIONS.map(position => ({
-      source: getSectionPoint(source, position),
+      source: getSectionPoint(source, 1 - Math.abs((((position + 1) * repeatCount) % 4) - 2)),
       target: getSectionPoint(target, position),
       shade: getCylinderShade(position),
       edgeDistancePx: Math.min(

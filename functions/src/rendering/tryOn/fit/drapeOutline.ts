@@ -43,10 +43,7 @@ export function drapeOutline(
   const hips = getFittedSpan(hipY);
   const getHangingSpan: Outline = y => {
     const legs = createSpan(side =>
-      getOutermost(
-        side,
-        ...body.legs.map(leg => getEdge(getLegSpan(leg, y, 'bareRadiusPx'), side)),
-      ),
+      getOutermost(side, ...body.legs.map(leg => getEdge(getLegSpan(leg, y), side))),
     );
     const drop = smoothstep(0, 0.6, (y - hipY) / body.torsoLengthPx);
     const centerX = lerp(getCenter(hips), getCenter(legs), 0.7 * drop);

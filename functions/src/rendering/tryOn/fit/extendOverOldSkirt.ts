@@ -8,7 +8,9 @@ const OVERLAP = 0.1;
 /** Returns the y below which the legs are bare, or that of the ankles. */
 export function getLegwearEndY({ legs }: Body): number {
   return Math.max(
-    ...legs.flatMap(leg => getSectionsUpTo(leg, leg.coverage).map(({ center }) => center.y)),
+    ...legs.flatMap(leg =>
+      getSectionsUpTo(leg.sections, leg.coverage).map(({ center }) => center.y),
+    ),
   );
 }
 

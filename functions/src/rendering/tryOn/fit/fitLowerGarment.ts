@@ -1,3 +1,4 @@
+import { meanBy } from 'es-toolkit';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { getLinearSpace, interpolateSeries } from '../../../imaging/series';
 import type { Body } from '../body/Body';
@@ -16,14 +17,22 @@ import {
 import type { LowerPattern } from '../pattern/Pattern';
 import { drapeOutline } from './drapeOutline';
 import { extendOverOldSkirt } from './extendOverOldSkirt';
-import { COLUMN_POSITIONS, getCylinderShade, type Mesh, SOURCE_INSET, wrapPosition } from './Mesh';
+import {
+  COLUMN_POSITIONS,
+  getCylinderShade,
+  HEM_SAG,
+  type Mesh,
+  SOURCE_INSET,
+  wrapPosition,
+} from './Mesh';
+import { traceEdge } from './traceEdge';
 
 // In torso lengths.
-const ANKLE_OVERLAP = 0.05;
+const ANKLE_OVERLAP = 0.04;
 const MIN_INSEAM = 0.16;
 const THIGH_BLEND_HEIGHT = 0.45;
 /** The least and the most room between a leg and its trouser leg, in breadths. */
-const LEG_EASE_RANGE = [0.02, 0.16];
+const LEG_EASE_RANGE = [0.02, 0.13];
 const ROW_COUNT = 56;
 
 export interface FittedLowerGarment {
@@ -40,10 +49,10 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
   const ys = getLinearSpace(waistY, hemY, ROW_COUNT);
   const getSourceY = (y: number): number =>
     pattern.kind === 'skirt'
-      ? interpolateSeries([waistY, hemY], [pattern.waistY, pattern.hemY + 2], y)
+      ? interpolateSeries([waistY, hemY], [pattern.waistY, pattern.hemY], y)
       : interpolateSeries(
           [waistY, crotchY, hemY],
-          [pattern.waistY, pattern.crotchY, pattern.hemY + 2],
+          [pattern.waistY, pattern.crotchY, pattern.hemY],
           y,
         );
   const getSourceSpan: Outline = y => pattern.outline(getSourceY(y));
@@ -51,42 +60,54 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
     getHalfWidth(body.torso(body.hipCenter.y)) / getHalfWidth(getSourceSpan(body.hipCenter.y));
 
   /** `side` is 0 for a skirt. A trouser leg has no free inner edge above the crotch. */
-  const createPanel = (source: Outline, target: Outline, side: number): Mesh =>
-    ys.map(y => {
-      const [sourceSpan, span] = [source(y), target(y)];
-      return COLUMN_POSITIONS.map(position => {
+  const createPanel = (source: Outline, target: Outline, side: number): Mesh => {
+    // A waistband and a hem that curve when spread out are level when worn.
+    const { alpha } = pattern.texture;
+    const tops = traceEdge(alpha, source, pattern.waistY, lerp(pattern.waistY, pattern.hemY, 0.12));
+    const bottoms = traceEdge(alpha, source, pattern.hemY, lerp(pattern.waistY, pattern.hemY, 0.6));
+    return ys.map(y => {
+      const span = target(y);
+      const fraction = (getSourceY(y) - pattern.waistY) / (pattern.hemY - pattern.waistY);
+      return COLUMN_POSITIONS.map((position, column) => {
         const freedom =
           position * side < 0 ? smoothstep(-0.1, 0.1, (y - crotchY) / body.torsoLengthPx) : 1;
         const wrapped = lerp(position, wrapPosition(position), freedom);
+        const sourceY = lerp(tops[column] + 3, bottoms[column], fraction);
+        const sourceSpan = source(sourceY);
         return {
           source: {
             x:
               getCenter(sourceSpan) +
               lerp(1, SOURCE_INSET, freedom) * position * getHalfWidth(sourceSpan),
-            y: getSourceY(y),
+            y: sourceY,
           },
-          target: { x: getCenter(span) + wrapped * getHalfWidth(span), y },
+          target: {
+            x: getCenter(span) + wrapped * getHalfWidth(span),
+            y: y + HEM_SAG * fraction * getHalfWidth(span) * (1 - wrapped ** 2),
+          },
           shade: getCylinderShade(wrapped * freedom),
           edgeDistancePx: Math.min(
             y - waistY,
+            hemY - y,
             (1 - Math.abs(wrapped) * freedom) * getHalfWidth(span),
           ),
         };
       });
     });
+  };
 
   if (pattern.kind === 'skirt') {
     const outline = drapeOutline(body, waistY, hemY, y => scale * getHalfWidth(getSourceSpan(y)));
-    return { meshes: [createPanel(getSourceSpan, outline, 0)], waistY, hemY, scale };
+    return { meshes: [createPanel(pattern.outline, outline, 0)], waistY, hemY, scale };
   }
   const meshes = body.legs.map(leg => {
     const source: Outline = y =>
       createSpan(side =>
-        getEdge(side === leg.side ? getSourceSpan(y) : pattern.inseams(getSourceY(y)), leg.side),
+        getEdge(side === leg.side ? pattern.outline(y) : pattern.inseams(y), leg.side),
       );
     return createPanel(
       source,
-      fitTrouserLeg(body, leg, ys, y => scale * getHalfWidth(source(y))),
+      fitTrouserLeg(body, leg, ys, y => scale * getHalfWidth(source(getSourceY(y)))),
       leg.side,
     );
   });
@@ -110,15 +131,21 @@ function fitTrouserLeg(
   const [minEasePx, maxEasePx] = LEG_EASE_RANGE.map(ease => ease * body.breadthPx);
   const spans = ys.map(y => {
     const hips = body.torso(y);
-    const legSpan = getLegSpan(leg, y, 'bareRadiusPx');
+    const legSpan = getLegSpan(leg, y);
     const easePx = clamp(getGarmentHalfWidthPx(y) - getHalfWidth(legSpan), minEasePx, maxEasePx);
+    const middleX = meanBy(body.legs, eachLeg => getCenter(getLegSpan(eachLeg, y)));
     const depth = (y - getLevelY(body, CROTCH_LEVEL)) / body.torsoLengthPx;
     return createSpan(side => {
       const hipX = side === leg.side ? getEdge(hips, side) : getCenter(hips) + side;
+      // Wide legs meet in the middle instead of crossing.
+      const roomPx =
+        side === leg.side ? easePx : Math.max(minEasePx, side * (middleX - getEdge(legSpan, side)));
       return lerp(
         hipX,
-        getEdge(legSpan, side) + side * easePx,
-        smoothstep(side === leg.side ? -0.15 : 0, THIGH_BLEND_HEIGHT, depth),
+        getEdge(legSpan, side) + side * Math.min(easePx, roomPx),
+        side === leg.side
+          ? smoothstep(-0.15, THIGH_BLEND_HEIGHT, depth)
+          : clamp(depth / THIGH_BLEND_HEIGHT),
       );
     });
   });

@@ -1,9 +1,11 @@
+import { median } from 'es-toolkit';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
-import { getLinearSpace } from '../../../imaging/series';
+import { movePoint } from '../../../imaging/polyline';
+import { getLinearSpace, smoothSeries } from '../../../imaging/series';
 import type { Body } from '../body/Body';
 import { getShoulderLineY, getSleeveSections, getTopHemRange } from '../body/bodyRegions';
 import { getLevelY } from '../body/Figure';
-import type { Limb } from '../body/measureLimb';
+import { getSectionsUpTo, type Limb } from '../body/measureLimb';
 import { getCenter, getHalfWidth } from '../outline';
 import type { UpperPattern } from '../pattern/Pattern';
 import { drapeOutline } from './drapeOutline';
@@ -12,17 +14,18 @@ import {
   COLUMN_POSITIONS,
   createTubeMesh,
   getCylinderShade,
+  HEM_SAG,
   type Mesh,
   SOURCE_INSET,
   type Vertex,
   WRAP_MAGNIFICATION,
   wrapPosition,
 } from './Mesh';
+import { traceEdge } from './traceEdge';
 
 // In torso lengths.
 const MAX_TOP_EXTENSION = 0.3;
-const HEM_OVERLAP = 0.07;
-const HEM_SAG = 0.025;
+const HEM_OVERLAP = 0.06;
 const MAX_COLLAR_HEIGHT = 0.13;
 /** The shoulders' slope fades out over this distance, so that the print below stays straight. */
 const YOKE_HEIGHT = 0.5;
@@ -34,7 +37,8 @@ const MAGNIFICATION_RANGE = [0.85, 1.35] as const;
 /** As fractions of the arm. */
 const SLEEVE_REACH = { cap: 0.06, overlap: 0.04, maxExtension: 0.25 };
 /** The room between an arm and its sleeve, in breadths. */
-const SLEEVE_EASE = { top: 0.022, dress: 0.022, outerwear: 0.045 };
+const SLEEVE_EASE = { top: 0.018, dress: 0.018, outerwear: 0.04 };
+const MAX_SLEEVE_STRETCH = 1.8;
 
 export interface FittedSleeve {
   mesh: Mesh;
@@ -52,7 +56,7 @@ export interface FittedUpperGarment {
 export function fitUpperGarment(body: Body, pattern: UpperPattern): FittedUpperGarment {
   const hemY = getHemY(body, pattern);
   const scale = getHalfWidth(body.torso(getLevelY(body, 0.3))) / pattern.chestHalfWidthPx;
-  const sleeves = pattern.sleeves.map((_sleeve, index) => fitSleeve(body, pattern, index));
+  const sleeves = pattern.sleeves.map((_sleeve, index) => fitSleeve(body, pattern, index, scale));
   return { torso: fitTorso(body, pattern, hemY, scale), sleeves, hemY, scale };
 }
 
@@ -68,7 +72,15 @@ function getHemY(body: Body, { kind, length }: UpperPattern): number {
 
 function fitTorso(body: Body, pattern: UpperPattern, hemY: number, scale: number): Mesh {
   const [sourceNeckY, neckY] = [pattern.getShoulderY(0), getShoulderLineY(body, 0)];
-  const verticalScale = (hemY - neckY) / (pattern.hemY - sourceNeckY);
+  const bottoms = traceEdge(
+    pattern.texture.alpha,
+    pattern.outline,
+    pattern.hemY,
+    lerp(sourceNeckY, pattern.hemY, 0.7),
+  );
+  // Ties and the gusset of a bodysuit hang below the hem and are cut off.
+  const sourceHemY = median(bottoms);
+  const verticalScale = (hemY - neckY) / (sourceHemY - sourceNeckY);
   const outline = drapeOutline(
     body,
     neckY,
@@ -81,9 +93,13 @@ function fitTorso(body: Body, pattern: UpperPattern, hemY: number, scale: number
 
   const createRow = (sourceDropPx: number, dropPx: number): Vertex[] => {
     const yokeWeight = clamp(1 - dropPx / (YOKE_HEIGHT * body.torsoLengthPx));
-    const sagPx = HEM_SAG * body.torsoLengthPx * smoothstep(0, hemY - neckY, dropPx);
-    return COLUMN_POSITIONS.map(position => {
-      const sourceY = lerp(sourceNeckY, pattern.getShoulderY(position), yokeWeight) + sourceDropPx;
+    const hemWeight = clamp(dropPx / (hemY - neckY)) ** 3;
+    const sagPx = HEM_SAG * hemWeight * getHalfWidth(outline(hemY));
+    return COLUMN_POSITIONS.map((position, column) => {
+      const sourceY =
+        lerp(sourceNeckY, pattern.getShoulderY(position), yokeWeight) +
+        sourceDropPx +
+        hemWeight * Math.min(0, bottoms[column] - sourceHemY);
       const y =
         lerp(neckY, getShoulderLineY(body, position), yokeWeight) + dropPx - sagPx * position ** 2;
       const [sourceSpan, span] = [pattern.outline(sourceY), outline(y)];
@@ -103,11 +119,14 @@ function fitTorso(body: Body, pattern: UpperPattern, hemY: number, scale: number
         },
         target: { x: getCenter(span) + wrapped * getHalfWidth(span), y },
         shade: getCylinderShade(wrapped * (1 - 0.5 * yokeWeight ** 2)),
-        edgeDistancePx: (1 - Math.abs(wrapped)) * getHalfWidth(span),
+        edgeDistancePx: Math.min(
+          hemY - neckY - dropPx,
+          (1 - Math.abs(wrapped)) * getHalfWidth(span),
+        ),
       };
     });
   };
-  const dropsPx = getLinearSpace(0, hemY - neckY + 3, 44);
+  const dropsPx = getLinearSpace(0, hemY - neckY, 44);
   return [
     createRow(-sourceCollarPx, -collarPx),
     ...dropsPx.map(dropPx => createRow(dropPx / verticalScale, dropPx)),
@@ -123,16 +142,38 @@ function getSleeveReach({ coverage }: Limb, { sleeveReach }: UpperPattern): numb
     : naturalReach;
 }
 
-function fitSleeve(body: Body, pattern: UpperPattern, sideIndex: number): FittedSleeve {
+function fitSleeve(
+  body: Body,
+  pattern: UpperPattern,
+  sideIndex: number,
+  scale: number,
+): FittedSleeve {
   const arm = body.arms[sideIndex];
   const reach = getSleeveReach(arm, pattern);
-  const easePx = SLEEVE_EASE[pattern.kind] * body.breadthPx;
-  const sections = getSleeveSections(body, arm, reach, ({ radiusPx, bareRadiusPx }, fraction) =>
-    lerp(
-      radiusPx + 2,
-      Math.max(bareRadiusPx + easePx, lerp(bareRadiusPx, radiusPx, 0.7)),
-      smoothstep(0, 0.25, fraction),
-    ),
+  // Fabric bridges the hollows of the arm.
+  const smoothRadiiPx = smoothSeries(
+    arm.bareSections.map(({ radiusPx }) => radiusPx),
+    4,
   );
-  return { mesh: createTubeMesh(pattern.sleeves[sideIndex], sections), reach };
+  const sections = getSectionsUpTo(arm.bareSections, reach).map(
+    ({ center, outward, radiusPx }, index) => {
+      const easePx =
+        (Math.max(0, smoothRadiiPx[index] - radiusPx) +
+          SLEEVE_EASE[pattern.kind] * body.breadthPx) *
+        smoothstep(0, 9, index);
+      return {
+        center: movePoint(center, outward, 0.3 * easePx),
+        outward,
+        radiusPx: radiusPx + easePx + 1.5,
+      };
+    },
+  );
+  return {
+    mesh: createTubeMesh(
+      pattern.sleeves[sideIndex],
+      getSleeveSections(body, arm, sections),
+      MAX_SLEEVE_STRETCH * scale,
+    ),
+    reach,
+  };
 }

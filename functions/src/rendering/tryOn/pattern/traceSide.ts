@@ -4,7 +4,7 @@ import { getEdge, type Side } from '../outline';
 import { type FlatGarment, getRowExtent } from './straightenGarment';
 
 // Lengths are fractions of the largest extent in the garment's upper half.
-const CUFF_STEP = { height: 0.16, minDepth: 0.1 };
+const CUFF_STEP = { height: 0.2, minDepth: 0.085 };
 const MIN_ARMHOLE_DEPTH = 0.05;
 const MIN_SEAM_EXTENT = 0.3;
 /** The top and the bottom of a garment, as fractions of its height, hold no cuff above the hem. */
@@ -69,8 +69,16 @@ function findCuffStep(
   const heightPx = Math.round(CUFF_STEP.height * unitPx);
   const getDrop = (row: number): number =>
     extents[row - heightPx] - extents[Math.min(row, extents.length - 1)];
-  // A curved hem keeps narrowing below the step, and a side seam does not.
-  const getDepth = (row: number): number => getDrop(row) - Math.max(0, getDrop(row + heightPx));
+  // Below the step a curved hem keeps narrowing and a tier of ruffles widens again; a seam does neither.
+  const getDepth = (row: number): number =>
+    getDrop(row) -
+    Math.max(
+      0,
+      getDrop(row + heightPx),
+      extents[Math.min(row + heightPx, extents.length - 1)] -
+        extents[row - heightPx] +
+        getDrop(row) / 2,
+    );
   const endRow = maxBy(
     range(firstRow + heightPx, lastRow).filter(row => extents[row] > MIN_SEAM_EXTENT * unitPx),
     getDepth,
@@ -86,7 +94,7 @@ function findArmhole(extents: number[], unitPx: number): number | null {
   const strapRow = Math.round(0.22 * unitPx);
   const getDepth = (endRow: number): number =>
     Math.max(
-      ...range(strapRow, endRow, 3).map(
+      ...range(Math.round(0.45 * endRow), endRow, 3).map(
         row =>
           extents[strapRow] +
           ((extents[endRow] - extents[strapRow]) * (row - strapRow)) / (endRow - strapRow) -
@@ -94,10 +102,10 @@ function findArmhole(extents: number[], unitPx: number): number | null {
       ),
     );
   const candidateRows = range(
-    2 * strapRow,
+    Math.round(0.6 * unitPx),
     Math.round(Math.min(1.9 * unitPx, 0.7 * extents.length)),
     3,
-  );
+  ).filter(row => extents[Math.round(0.65 * row)] < 0.92 * extents[row]);
   const armpitRow = maxBy(candidateRows, row => getDepth(row) - 0.03 * row);
   return armpitRow !== undefined && getDepth(armpitRow) > MIN_ARMHOLE_DEPTH * unitPx
     ? armpitRow

@@ -1,5 +1,5 @@
-import { mean, meanBy, median, range } from 'es-toolkit';
-import type { Point } from '../../../imaging/geometry';
+import { maxBy, mean, meanBy, median, range } from 'es-toolkit';
+import { getDistance, type Point } from '../../../imaging/geometry';
 import { clamp, lerp } from '../../../imaging/math';
 import {
   castRay,
@@ -31,19 +31,26 @@ import { findLowestCorner, type SideTrace, traceSide } from './traceSide';
 
 /** A garment's chest width in torso lengths: narrower on a shop's mannequin than lying flat. */
 const CHEST_WIDTH = {
-  productShot: { top: 0.7, outerwear: 0.78, dress: 0.6 },
-  homePhoto: { top: 0.85, outerwear: 0.92, dress: 0.8 },
+  productShot: { top: 0.68, outerwear: 0.75, dress: 0.6 },
+  homePhoto: { top: 0.82, outerwear: 0.86, dress: 0.8 },
 };
-const LENGTH_RANGES = { top: [0.6, 1.35], outerwear: [1.05, 2], dress: [1.6, 2.7] } as const;
+const LENGTH_RANGES = { top: [0.6, 1.27], outerwear: [1.05, 2], dress: [1.6, 2.7] } as const;
 /** From the shoulder seam to the wrist, in torso lengths. */
-const ARM_LENGTH = 1.15;
-const MIN_FULL_SLEEVE_REACH = 0.74;
+const ARM_LENGTH = 1.05;
+const MIN_FULL_SLEEVE_REACH = 0.71;
+/** Of two sleeves that differ by more than this, the longer has been confused with the hem. */
+const MAX_CUFF_ROW_RATIO = 1.4;
+/** As a fraction of the garment's height. */
+const MIN_SLEEVED_HALF_WIDTH = 0.3;
+/** A mannequin shapes a narrow waist; a flat garment hangs straight from the chest. */
+const MAX_CHEST_TO_WAIST_RATIO = { productShot: 1.25, homePhoto: 1.04 };
 /** The chest's share of the width when the sleeves hang against it. */
 const HIDDEN_CHEST_FRACTION = 0.72;
 
 // In chest half widths.
 const SHOULDER_DROP = { typical: 0.2, max: 0.38 };
-const SLEEVE_WIDTH = { armhole: 0.62, cuff: 0.36, min: 0.2 };
+const MAX_ARMHOLE_DEPTH = 1.6;
+const SLEEVE_WIDTH = { armhole: 0.62, cuff: 0.36, min: 0.28 };
 
 const SLEEVE_SECTION_COUNT = 20;
 const OUTLINE_ROW_COUNT = 50;
@@ -54,23 +61,30 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
   const traces = SIDES.map(side => traceSide(garment, side));
   const hasSleeves = detectSleeves(traces, kind);
   const chestHalfWidthPx = hasSleeves
-    ? measureSleevedChest(traces)
+    ? measureSleevedChest(traces, MAX_CHEST_TO_WAIST_RATIO[garment.source])
     : measureSleevelessChest(traces);
   const getShoulderY = traceShoulders(garment, chestHalfWidthPx, hasSleeves);
-  const torsoLengthPx = (2 * chestHalfWidthPx) / CHEST_WIDTH[garment.source][kind];
+  const [minLength, maxLength] = LENGTH_RANGES[kind];
+  const lengthPx = garment.bottomY - getShoulderY(0);
+  const torsoLengthPx = Math.max(
+    (2 * chestHalfWidthPx) / CHEST_WIDTH[garment.source][kind],
+    lengthPx / maxLength,
+  );
 
   const sleeves = (hasSleeves ? SIDES : []).map((side, index) => {
     const { extents, cuffRow } = traces[index];
-    const endRow = cuffRow ?? traces[1 - index].cuffRow ?? findLowestCorner(extents);
+    const endRow = Math.min(
+      cuffRow ?? traces[1 - index].cuffRow ?? findLowestCorner(extents),
+      MAX_CUFF_ROW_RATIO * (traces[1 - index].cuffRow ?? Infinity),
+    );
     const shoulder = { x: garment.centerX + side * chestHalfWidthPx, y: getShoulderY(side) };
     return traceSleeve(garment, side, shoulder, extents.slice(0, endRow), chestHalfWidthPx);
   });
   const sleeveLengthPx = Math.max(
     0,
-    ...sleeves.map(sleeve => getPolylineLength(sleeve.map(({ outer }) => outer))),
+    ...sleeves.map(sleeve => getDistance(sleeve[0].outer, sleeve[sleeve.length - 1].outer)),
   );
   const sleeveReach = sleeveLengthPx / (ARM_LENGTH * torsoLengthPx);
-  const [minLength, maxLength] = LENGTH_RANGES[kind];
   return {
     kind,
     texture: cutNeckline(garment, chestHalfWidthPx, getShoulderY(0)),
@@ -79,7 +93,7 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
     getShoulderY,
     topY: garment.topY,
     hemY: garment.bottomY,
-    length: clamp((garment.bottomY - getShoulderY(0)) / torsoLengthPx, minLength, maxLength),
+    length: Math.max(minLength, lengthPx / torsoLengthPx),
     sleeves,
     sleeveReach: sleeveReach > MIN_FULL_SLEEVE_REACH ? 1 : sleeveReach,
   };
@@ -88,18 +102,16 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
 function detectSleeves(traces: SideTrace[], kind: UpperPattern['kind']): boolean {
   const cuffCount = traces.filter(({ cuffRow }) => cuffRow !== null).length;
   const armholeCount = traces.filter(({ armholeRow }) => armholeRow !== null).length;
-  if (cuffCount === 2 || kind === 'outerwear') return true;
+  if (cuffCount === 2) return true;
   if (cuffCount + armholeCount > 0) return cuffCount >= armholeCount;
-  // A featureless silhouette that widens below the shoulders has sleeves that hang against it.
-  const widening = meanBy(
-    traces,
-    ({ extents }) =>
-      extents[Math.round(0.6 * extents.length)] / extents[Math.round(0.2 * extents.length)],
+  // In a featureless silhouette, the sleeves of a top or a jacket hang against the torso.
+  return (
+    kind !== 'dress' &&
+    traces.every(({ extents }) => Math.max(...extents) > MIN_SLEEVED_HALF_WIDTH * extents.length)
   );
-  return kind === 'top' && widening > 1.08;
 }
 
-function measureSleevedChest(traces: SideTrace[]): number {
+function measureSleevedChest(traces: SideTrace[], maxWaistRatio: number): number {
   const silhouettePx = meanBy(traces, ({ extents }) =>
     Math.max(...extents.slice(0, 0.45 * extents.length)),
   );
@@ -107,13 +119,22 @@ function measureSleevedChest(traces: SideTrace[]): number {
     const visibleSeams = seams.filter(seam => seam !== null);
     return visibleSeams.length > 0 ? median(visibleSeams.slice(0, 0.12 * seams.length)) : [];
   });
-  return seamsPx.length > 0
-    ? Math.min(mean(seamsPx), 0.88 * silhouettePx)
-    : HIDDEN_CHEST_FRACTION * silhouettePx;
+  if (seamsPx.length === 0) return HIDDEN_CHEST_FRACTION * silhouettePx;
+  // The first visible part of a seam may be a narrow waist; the shoulder's corner then is wider.
+  const cornerPx = meanBy(
+    traces,
+    ({ extents }) => extents[maxBy(range(extents.length), row => extents[row] - 1.4 * row)!],
+  );
+  return Math.min(
+    clamp(0.95 * cornerPx, mean(seamsPx), maxWaistRatio * mean(seamsPx)),
+    0.88 * silhouettePx,
+  );
 }
 
 function getArmpitRow({ armholeRow, extents }: SideTrace): number {
-  return armholeRow ?? Math.round(0.25 * extents.length);
+  const row = armholeRow ?? 0.25 * extents.length;
+  // The narrow waist of a flared dress can pass for a very deep armhole.
+  return Math.round(Math.min(row, MAX_ARMHOLE_DEPTH * extents[Math.round(0.6 * row)]));
 }
 
 function measureSleevelessChest(traces: SideTrace[]): number {
@@ -137,9 +158,11 @@ function traceShoulders(
     const topYs = positions.map(position => getTopY(side * position));
     if (!hasSleeves) {
       // A line of typical slope that rests on the strap.
-      const neckY = Math.min(
-        ...topYs.map((y, index) => y - getDropPx(positions[index], SHOULDER_DROP.typical)),
-      );
+      const neckY =
+        Math.min(
+          ...topYs.map((y, index) => y - getDropPx(positions[index], SHOULDER_DROP.typical)),
+        ) +
+        0.03 * halfWidthPx;
       return positions.map(position => neckY + getDropPx(position, SHOULDER_DROP.typical));
     }
     // The top edge, continued under a collar or a hood where it rises too steeply.
@@ -167,7 +190,7 @@ function traceSeams(
   const distancesPx = traces.map(trace => {
     const seams = sampleRows.map(row => {
       if (hasSleeves) return row < halfWidthPx ? halfWidthPx : trace.seams[row];
-      return row < getArmpitRow(trace) ? halfWidthPx : trace.extents[row];
+      return trace.extents[Math.max(row, getArmpitRow(trace))];
     });
     return applyMedianFilter(fillSeriesGaps(seams, halfWidthPx), 3);
   });

@@ -18,6 +18,7 @@ import {
   getWaistY,
 } from '../body/bodyRegions';
 import { getLevelY } from '../body/Figure';
+import { getSectionsUpTo } from '../body/measureLimb';
 import { CROTCH_LEVEL } from '../body/measureTorso';
 import { createOutline, getHalfWidth } from '../outline';
 import { createTexture } from './createTexture';
@@ -87,8 +88,10 @@ function traceWornUpper(
       getSleeveSections(
         model,
         arm,
-        Math.min(arm.coverage, sleeveReach),
-        ({ radiusPx }) => SLEEVE_RADIUS_SCALE * radiusPx,
+        getSectionsUpTo(arm.sections, Math.min(arm.coverage, sleeveReach) - 0.04).map(section => ({
+          ...section,
+          radiusPx: SLEEVE_RADIUS_SCALE * section.radiusPx,
+        })),
       ),
     ),
     sleeveReach: sleevedArms.length > 0 ? sleeveReach : 0,

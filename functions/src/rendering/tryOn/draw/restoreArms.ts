@@ -1,0 +1,34 @@
+import { smoothstep } from '../../../imaging/math';
+import { rasterizePolygons } from '../../../imaging/morphology';
+import { getLevelY } from '../body/Figure';
+import { getLimbPolygon, getSectionsUpTo } from '../body/measureLimb';
+import { ARMPIT_LEVEL } from '../body/measureTorso';
+import { type Canvas, restorePhoto } from './Layer';
+
+/** The fraction of the arm that is restored under a cuff. */
+const CUFF_OVERLAP = 0.04;
+const SLEEVE_RADIUS_SCALE = 1.7;
+
+/**
+ * Brings the photo's arms and hands in front of the new garment: the skin beyond each of the
+ * `sleeveReaches`, or the whole arms with their old sleeves when that is absent.
+ */
+export function restoreArms(canvas: Canvas, sleeveReaches?: number[]): void {
+  const { body } = canvas;
+  const { image, arms, armMask, masks } = body;
+  const [startY, endY] = [getLevelY(body, ARMPIT_LEVEL), getLevelY(body, ARMPIT_LEVEL + 0.1)];
+  const sleeves = (sleeveReaches ?? []).map((reach, index) =>
+    getLimbPolygon(
+      getSectionsUpTo(arms[index].sections, reach - CUFF_OVERLAP),
+      SLEEVE_RADIUS_SCALE,
+    ),
+  );
+  const mask = rasterizePolygons(image, sleeves);
+  for (let index = 0; index < mask.data.length; index++) {
+    const opacity =
+      (1 - mask.data[index]) *
+      Math.min(armMask.data[index], sleeveReaches ? masks.bodySkin.data[index] : 1);
+    mask.data[index] = opacity === 0 ? 0 : opacity * smoothstep(startY, endY, index / image.width);
+  }
+  restorePhoto(canvas, mask);
+}
