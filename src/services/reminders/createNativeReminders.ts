@@ -17,11 +17,16 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 
 export function createNativeReminders(): Reminders {
   const pressListeners = new Set<() => void>();
+  // A tap that launches the app can arrive while the stored data is loading, before any listener.
+  let hasUnreportedPress = false;
+
+  function reportPress(): void {
+    hasUnreportedPress = pressListeners.size === 0;
+    pressListeners.forEach(listener => listener());
+  }
 
   async function handleEvent({ type }: Event): Promise<void> {
-    if (type === EventType.PRESS) {
-      pressListeners.forEach(listener => listener());
-    }
+    if (type === EventType.PRESS) reportPress();
   }
   // Android reports a tap as a background event while the app is not in the foreground.
   notifee.onBackgroundEvent(handleEvent);
@@ -54,10 +59,9 @@ export function createNativeReminders(): Reminders {
     cancelAll: () => notifee.cancelAllNotifications(),
     subscribeToPresses(listener) {
       pressListeners.add(listener);
+      if (hasUnreportedPress) reportPress();
       void notifee.getInitialNotification().then(initialNotification => {
-        if (initialNotification && pressListeners.has(listener)) {
-          listener();
-        }
+        if (initialNotification) reportPress();
       });
       return () => pressListeners.delete(listener);
     },

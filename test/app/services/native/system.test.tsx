@@ -78,6 +78,15 @@ describe('reminders', () => {
     },
   );
 
+  test('a press before the first subscription is reported on subscribing', async () => {
+    const listener = jest.fn();
+    const reminders = createNativeReminders();
+    await notifee.onForegroundEvent.mock.lastCall[0]({ type: EventType.PRESS });
+    notifee.getInitialNotification.mockResolvedValueOnce(null);
+    reminders.subscribeToPresses(listener);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('the notification that launched the app counts as a press', async () => {
     expect(await subscribeToPresses({ notification: {} })).toHaveBeenCalledTimes(1);
   });
