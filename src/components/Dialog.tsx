@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
 import { Button } from './Button';
@@ -13,7 +13,10 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A modal card, visible while it is mounted. */
+/**
+ * A modal card, visible while it is mounted. Mount it only on a tap: iOS does not present it while
+ * a system picker is closing.
+ */
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -24,15 +27,10 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={styles.backdrop}
-        onAccessibilityEscape={onClose}
-      >
+      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <ScrollView
           bounces={false}
-          keyboardShouldPersistTaps="handled"
           style={[styles.card, { marginTop: top + spacing.sm, marginBottom: bottom + spacing.sm }]}
           contentContainerStyle={styles.content}
         >
@@ -41,7 +39,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
           </Text>
           {children}
         </ScrollView>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

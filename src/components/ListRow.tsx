@@ -73,7 +73,8 @@ export function SwitchRow({
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          // Switch does not translate aria-label for the native view.
+          accessibilityLabel={content.title}
           value={isOn}
           onValueChange={onChange}
           hitSlop={spacing.xs}

@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors, radii, spacing, type ColorToken } from '../config/theme';
 import type { Problem } from '../domain/problem';
 import { PROBLEM_MESSAGES } from '../domain/problemMessages';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CircleAlertIcon, type Icon } from './icons';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -45,9 +46,7 @@ export function ProblemNotice({
   children?: ReactNode;
 }): ReactNode {
   const { title, advice } = PROBLEM_MESSAGES[problem.code];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${advice}`);
-  }, [title, advice]);
+  useAnnouncement(`${title}. ${advice}`);
   return (
     <Notice icon={CircleAlertIcon} iconColor="warning" title={title} message={advice}>
       {children}

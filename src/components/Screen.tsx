@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, spacing } from '../config/theme';
 import { useBottomInset, useIsTabScreen } from '../hooks/useBottomInset';
@@ -53,23 +54,33 @@ export function Screen({
 }
 
 export function ScrollContent({
+  ref,
   hasFooter,
   children,
 }: {
+  ref?: Ref<ScrollView>;
   hasFooter?: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={[useContentStyle(hasFooter), styles.sections]}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useContentStyle(hasFooter), styles.sections]}
+    >
       {children}
     </ScrollView>
   );
 }
 
 export function ScrollScreen({ children, ...props }: ScreenProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <Screen {...props}>
-      <ScrollContent hasFooter={Boolean(props.footer)}>{children}</ScrollContent>
+      <ScrollContent ref={scrollRef} hasFooter={Boolean(props.footer)}>
+        {children}
+      </ScrollContent>
     </Screen>
   );
 }

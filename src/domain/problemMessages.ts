@@ -15,7 +15,7 @@ const TIMEOUT_MESSAGE: ProblemMessage = {
 export const PROBLEM_MESSAGES: Record<ProblemCode, ProblemMessage> = {
   no_face: {
     title: 'No face found',
-    advice: 'Face the camera, with your whole face in the photo.',
+    advice: 'Face the camera in good light, with your whole face in the photo.',
   },
   multiple_faces: {
     title: 'Several faces, use a solo selfie',

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 import { showErrorToast } from '../components/Toast';
 import type { Generation } from '../domain/entities';
 import { startJob } from '../store/jobs/jobRunner';
@@ -22,6 +23,7 @@ export function useGenerateMutation(): UseMutationResult<boolean, Error, Generat
 
   return useMutation({
     async mutationFn(request) {
+      Keyboard.dismiss();
       if (!(await ensureAccess(request.kind))) {
         return false;
       }

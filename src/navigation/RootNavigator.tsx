@@ -90,7 +90,12 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="PhotoGuide" component={PhotoGuideScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Drape" component={DrapeScreen} />
-          <Stack.Screen name="FullScreen" component={FullScreenResultScreen} />
+          {/* From iOS 26 on, a swipe anywhere goes back, which competes with panning the photo. */}
+          <Stack.Screen
+            name="FullScreen"
+            component={FullScreenResultScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Group>
       </Stack.Navigator>
       <JobPills routeName={routeName} />

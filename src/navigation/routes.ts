@@ -9,7 +9,7 @@ export type DocumentId = 'disclaimer' | 'privacy' | 'terms';
 export type TabParamList = {
   Glow: undefined;
   Hair: undefined;
-  Closet: { addedItemId?: string } | undefined;
+  Closet: undefined;
   Looks: undefined;
   Routine: undefined;
 };
@@ -29,7 +29,7 @@ export type StackParamList = {
   HairPreview: { generation: HairGeneration };
   Result: { resultId: string; isNew?: boolean };
   FullScreen: { resultId: string };
-  ClosetItem: { itemId: string };
+  ClosetItem: { itemId: string; isNew?: boolean };
   TryOn: { itemId: string } | undefined;
   BestLook: undefined;
   ProfilePhotos: undefined;

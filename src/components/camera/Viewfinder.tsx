@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config/theme';
 import { getFramingHint, type DetectedFace, type FramingHint } from '../../domain/faceFraming';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../hooks/useServices';
 import type { CaptureSubject } from '../../navigation/routes';
@@ -46,6 +47,8 @@ export function Viewfinder({
     [subject],
   );
   const hasLiveHints = subject === 'selfie' || subject === 'headAndShoulders';
+  const hintText = hint === 'noFace' ? INSTRUCTIONS[subject] : HINT_TEXTS[hint];
+  useAnnouncement(remainingSeconds?.toString() ?? hintText);
 
   return (
     <>
@@ -56,15 +59,11 @@ export function Viewfinder({
       />
       <FramingOverlay subject={subject} isAligned={hint === 'ready'} />
       <View style={styles.countArea}>
-        {remainingSeconds !== null && (
-          <Text variant="display" aria-live="assertive">
-            {remainingSeconds}
-          </Text>
-        )}
+        {remainingSeconds !== null && <Text variant="display">{remainingSeconds}</Text>}
       </View>
       <View style={styles.hint}>
-        <Text variant="label" aria-live="polite" isCentered>
-          {hint === 'noFace' ? INSTRUCTIONS[subject] : HINT_TEXTS[hint]}
+        <Text variant="label" isCentered>
+          {hintText}
         </Text>
       </View>
     </>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 interface Countdown {
   /** Null while the countdown is not running. */
@@ -7,9 +8,13 @@ interface Countdown {
   cancel(): void;
 }
 
+/** Counts down once a second. Leaving the screen, which stops the camera, cancels it. */
 export function useCountdown(onFinish: () => void): Countdown {
+  const navigation = useAppNavigation();
   const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
   const finishCountdown = useEffectEvent(onFinish);
+
+  useEffect(() => navigation.addListener('blur', () => setRemainingSeconds(null)), [navigation]);
 
   useEffect(() => {
     if (remainingSeconds === null) return undefined;

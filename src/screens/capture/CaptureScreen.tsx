@@ -50,10 +50,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       showImportProblems(await dispatch(addClosetItems([uri, ...otherUris])));
       return;
     }
-    const addedItemId = await dispatch(addClosetItem(uri));
-    if (navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: 'Closet', params: { addedItemId } });
-    }
+    const itemId = await dispatch(addClosetItem(uri));
+    if (navigation.isFocused()) navigation.replace('ClosetItem', { itemId, isNew: true });
   }
 
   function openGuide(): void {

@@ -16,17 +16,17 @@ import { canTryOn, CATEGORY_LABELS, getItemName } from '../../domain/closet/clos
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { correctItemCategory } from '../../store/closetThunks';
-import { LabelDialog } from './LabelDialog';
+import { LabelField } from './LabelField';
 import { WardrobeCheckPanel } from './WardrobeCheckPanel';
 
 const PHOTO_HEIGHT_FRACTION = 0.38;
 
 export function ClosetItemScreen({ navigation, route }: ScreenProps<'ClosetItem'>): ReactNode {
-  const { itemId } = route.params;
+  const { itemId, isNew = false } = route.params;
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
   const item = useAppSelector(state => state.records.closetItems[itemId]);
-  const [isEditingLabel, setIsEditingLabel] = useState(false);
+  const [isEditingLabel, setIsEditingLabel] = useState(isNew);
   if (!item) return <Screen />;
 
   return (
@@ -35,28 +35,25 @@ export function ClosetItemScreen({ navigation, route }: ScreenProps<'ClosetItem'
       needsConnection
       actions={
         <>
-          <IconButton
-            icon={PencilIcon}
-            label="Edit label"
-            onPress={() => setIsEditingLabel(true)}
-          />
+          {!isEditingLabel && (
+            <IconButton
+              icon={PencilIcon}
+              label="Edit label"
+              onPress={() => setIsEditingLabel(true)}
+            />
+          )}
           <DeleteButton
             noun="piece"
             collection="closetItems"
             id={itemId}
             onConfirm={navigation.goBack}
           />
-          {isEditingLabel && (
-            <LabelDialog
-              itemId={itemId}
-              title="Edit label"
-              onClose={() => setIsEditingLabel(false)}
-            />
-          )}
         </>
       }
     >
       <Stack>
+        {/* At the top, where the keyboard cannot cover it. */}
+        {isEditingLabel && <LabelField item={item} autoFocus={!isNew} />}
         <StoredImage
           path={item.imagePath}
           contentFit="contain"

@@ -19,13 +19,11 @@ import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetGrid } from './ClosetGrid';
 import { ClosetStatus } from './ClosetStatus';
 import { ComboList } from './ComboList';
-import { LabelDialog } from './LabelDialog';
 import { SuggestionList } from './SuggestionList';
 
 const TAB_LABELS = { all: 'All', suits: 'Suits me', combos: 'New combos', suggestions: 'Add next' };
 
-export function ClosetScreen({ navigation, route }: TabScreenProps<'Closet'>): ReactNode {
-  const addedItemId = route.params?.addedItemId;
+export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactNode {
   const items = useAppSelector(selectClosetItems);
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('all');
   const remainingCapacity = useAppSelector(selectClosetCapacity);
@@ -88,13 +86,6 @@ export function ClosetScreen({ navigation, route }: TabScreenProps<'Closet'>): R
         </View>
       )}
       {renderContent()}
-      {addedItemId !== undefined && (
-        <LabelDialog
-          itemId={addedItemId}
-          title="Added to your closet"
-          onClose={() => navigation.setParams({ addedItemId: undefined })}
-        />
-      )}
     </Screen>
   );
 }

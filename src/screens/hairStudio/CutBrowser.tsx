@@ -52,7 +52,7 @@ export function CutBrowser({
 
   if (!catalog) {
     return isFetching ? (
-      <ActivityIndicator aria-label="Loading cuts" color={colors.text} />
+      <ActivityIndicator accessible accessibilityLabel="Loading cuts" color={colors.text} />
     ) : (
       <Notice
         icon={ScissorsIcon}

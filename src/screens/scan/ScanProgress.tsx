@@ -6,11 +6,23 @@ import { Stack } from '../../components/Stack';
 import { StoredImage } from '../../components/StoredImage';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../config/theme';
+import type { PhotoFile } from '../../domain/entities';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectPersonPhoto } from '../../store/selectors';
+import { selectJob, selectPersonPhoto } from '../../store/selectors';
+import type { RootState } from '../../store/types';
+
+const STATUS_TEXT = 'Reading your shape and colors';
+
+/** A job that resumed after a restart has a photo, although the app run has no selfie. */
+function selectScannedPhoto(state: RootState): PhotoFile | undefined {
+  const input = selectJob(state, 'analysis')?.input;
+  return input?.kind === 'analysis' ? input.photo : selectPersonPhoto(state, 'selfie');
+}
 
 export function ScanProgress(): ReactNode {
-  const selfie = useAppSelector(state => selectPersonPhoto(state, 'selfie'));
+  const selfie = useAppSelector(selectScannedPhoto);
+  useAnnouncement(STATUS_TEXT);
   return (
     <>
       <View style={styles.photo}>
@@ -18,10 +30,10 @@ export function ScanProgress(): ReactNode {
         <ScanLine />
       </View>
       <Footer>
-        <Stack accessible aria-live="polite" gap="xs" style={styles.status}>
+        <Stack accessible gap="xs" style={styles.status}>
           <ActivityIndicator color={colors.text} />
           <Text variant="section" isCentered>
-            Reading your shape and colors
+            {STATUS_TEXT}{' '}
           </Text>
           <Text color="textMuted" isCentered>
             You can look around. We’ll tell you when it’s ready.

@@ -47,6 +47,10 @@ function CameraView({
         outputs={outputs}
         isActive={isActive}
         resizeMode="cover"
+        // The accelerometer would turn a photo sideways that is taken from above or lying down.
+        orientationSource="interface"
+        // Android's default SurfaceView is not clipped to the rounded corners of its parent.
+        implementationMode="compatible"
         onError={onError}
       />
     )

@@ -20,8 +20,23 @@ describe('adding', () => {
     await openCloset([]);
     await pressControls('Add', 'Take photo');
     await enterText('Label (optional)', ' Crêpe <b>blouse</b> 👚 ');
-    await pressControls('Done');
+    await pressControls('Back');
     expect(screen.getByText('Crêpe <b>blouse</b> 👚')).toBeVisible();
+  });
+
+  test('a single photo is checked at once', async () => {
+    await openCloset([]);
+    await pressControls('Add', 'Choose from library');
+    expect(screen.getByText('Tuck it into olive trousers.')).toBeVisible();
+  });
+
+  test('a label that cannot be saved stays in its field, beside the cause', async () => {
+    const { faults } = await openCloset([]);
+    await pressControls('Add', 'Take photo');
+    faults.isDiskFull = true;
+    await enterText('Label (optional)', 'Blouse');
+    expect(screen.getByLabelText('Label (optional)')).toHaveDisplayValue('Blouse');
+    expect(screen.getByText(/Your phone may be full/)).toBeVisible();
   });
 
   test('one unreadable photo among several is reported and the others are added', async () => {

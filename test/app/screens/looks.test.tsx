@@ -86,6 +86,12 @@ describe('See It On You', () => {
     expect(screen.getByLabelText('Your full-body photo')).toBeVisible();
   });
 
+  test('opening the photo guide cancels the self-timer', async () => {
+    await openTryOn({});
+    await pressControls('Add a full-body photo', 'Take photo', 'Photo guide', 'Got it');
+    expect(screen.getByLabelText('Take photo')).toBeVisible();
+  });
+
   test('a garment from the library gives a result that says it previews style, not fit', async () => {
     const { api } = await openTryOn({ bodyPhoto: BODY_PHOTO });
     await pressControls('Choose clothing from library', 'Generate');

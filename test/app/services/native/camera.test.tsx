@@ -53,6 +53,11 @@ test('takePhoto returns the file URI of a JPEG', async () => {
   expect(usePhotoOutput).toHaveBeenCalledWith({ containerFormat: 'jpeg' });
 });
 
+test('photos take the orientation of the screen', () => {
+  render(createView({}));
+  expect(Camera.mock.lastCall[0].orientationSource).toBe('interface');
+});
+
 test('face detection is off without onFacesDetected', () => {
   render(createView({ position: 'back' }));
   expect(Camera.mock.lastCall[0]).toMatchObject({
