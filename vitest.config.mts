@@ -9,6 +9,8 @@ export default defineConfig({
     },
     // OpenCV's CommonJS export is a promise, which Vitest's interop proxy would await as the module.
     deps: { interopDefault: false },
+    // The worker thread loads TypeScript outside Vitest's own transform.
+    execArgv: ['--require', 'tsx/cjs'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // One shared worker loads the models once for all test files.

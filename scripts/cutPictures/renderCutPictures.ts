@@ -7,7 +7,8 @@ import { createWhiteNoise } from '../../functions/src/imaging/noise';
 import { loadOpenCv } from '../../functions/src/imaging/openCv';
 import { getDyedColor } from '../../functions/src/rendering/hairColor/hairPigment';
 import { compositeHair } from '../../functions/src/rendering/haircut/compositeHair';
-import { renderHairLayer } from '../../functions/src/rendering/haircut/renderHairLayer';
+import { renderScalpDensity } from '../../functions/src/rendering/haircut/renderScalpDensity';
+import { renderStrands } from '../../functions/src/rendering/haircut/strands/renderStrands';
 import type { PhotoLighting } from '../../functions/src/rendering/photoLighting';
 import { drawMannequin, MANNEQUIN_HEAD } from './mannequin';
 
@@ -45,18 +46,20 @@ async function renderCutPictures(): Promise<void> {
     noise: createWhiteNoise(plate, SEED),
   };
   for (const cut of ALL_CUTS) {
-    const hair = renderHairLayer({
+    const hair = renderStrands({
       head: MANNEQUIN_HEAD,
       cut,
       occluder,
       sideBalance: LIGHTING.sideBalance,
       seed: SEED,
     });
+    const scalpDensity = renderScalpDensity(MANNEQUIN_HEAD, cut.groom, plate);
     mkdirSync(path.join(OUTPUT_DIRECTORY, cut.id), { recursive: true });
     for (const color of HAIR_COLORS) {
       const picture = compositeHair({
         ...scene,
         hair,
+        scalpDensity,
         hairColor: getDyedColor(color, LIGHTING.lightColor),
       });
       await createSharpPipeline(picture)

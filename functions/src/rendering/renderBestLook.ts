@@ -24,7 +24,7 @@ export async function renderBestLook(
   const { subject } = crop;
   const makeupImage = applyMakeup(subject, advice, makeupIntensity, seed);
   const style = keepHair ? null : selectBestLookHair(subject, advice.hair);
-  const restyled = style && restyleHair({ ...subject, image: makeupImage }, style, seed);
+  const restyled = style && (await restyleHair({ ...subject, image: makeupImage }, style, seed));
   return {
     ...createRendering(crop, restoreSkinLightness(restyled?.image ?? makeupImage, subject)),
     salonCard: restyled?.salonCard,

@@ -16,6 +16,6 @@ export async function renderHair(
     color: colorId && HAIR_COLOR_BY_ID[colorId],
   };
   const crop = await cropHead(photo);
-  const { image, salonCard } = restyleHair(crop.subject, style, seed);
+  const { image, salonCard } = await restyleHair(crop.subject, style, seed);
   return { ...createRendering(crop, image), salonCard };
 }

@@ -1,5 +1,6 @@
 import type { ProfileParams } from '../../../contract/generate';
 import type { RgbImage } from '../imaging/image';
+import { runOnThisThread } from '../worker/runInWorker';
 import { estimatePhotoLighting } from './photoLighting';
 import type { Rendering } from './Rendering';
 import { compositePerson } from './scene/compositePerson';
@@ -22,18 +23,20 @@ export async function renderProfile(
   const request = parseScene(scene);
   const subject = frameProfile((await cropHead(photo)).subject, PROFILE_SIZE_PX);
   const lighting = estimatePhotoLighting(subject);
-  const matte = cutOutPerson(subject);
 
   const isLitFromRight =
     Math.abs(lighting.sideBalance) < MIN_SIDE_BALANCE ? seed % 2 === 1 : lighting.sideBalance > 0;
   const lightSide = isLitFromRight ? 1 : -1;
-  const backdrop = renderBackdrop({
-    request,
-    personAlpha: matte.alpha,
-    isLitFromRight,
-    exposure: lighting.lightColor[1],
-    seed,
-  });
+  const [backdrop, matte] = await Promise.all([
+    renderBackdrop({
+      request,
+      backgroundMask: subject.masks.background,
+      isLitFromRight,
+      exposure: lighting.lightColor[1],
+      seed,
+    }),
+    runOnThisThread(() => cutOutPerson(subject)),
+  ]);
   const image = compositePerson({ subject, matte, lighting, backdrop, lightSide, seed });
   return { image, source: subject.image, sourceFace: subject.face, sourceMasks: subject.masks };
 }

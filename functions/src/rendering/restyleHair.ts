@@ -36,18 +36,18 @@ function restoreNoseAndMouth(canvas: RgbImage, { image, face }: Subject): void {
 }
 
 /** Applies a cut, a color or both, and describes the result for a stylist. */
-export function restyleHair(
+export async function restyleHair(
   subject: Subject,
   style: HairStyle,
   seed: number,
-): { image: RgbImage; salonCard: SalonCard } {
+): Promise<{ image: RgbImage; salonCard: SalonCard }> {
   const { cut, color } = style;
   validatePhoto(subject, style);
   const lighting = estimatePhotoLighting(subject);
   const currentColor = measureHairColor(subject);
   const hairColor = color ? getDyedColor(color, lighting.lightColor) : currentColor;
   const input = { subject, lighting, hairColor, seed };
-  const image = cut ? renderHaircut(input, cut) : dyeHair(input);
+  const image = cut ? await renderHaircut(input, cut) : dyeHair(input);
   restoreNoseAndMouth(image, subject);
 
   const currentAlbedo = computeRgb(channel => currentColor[channel] / lighting.lightColor[channel]);

@@ -6,11 +6,9 @@ import { ALL_CUTS } from '../catalog/allCuts';
 import type { Cut } from '../catalog/Cut';
 import { TEXTURE_FAMILIES } from '../catalog/cutAttributes';
 import { clamp } from '../imaging/math';
-import { sumPlane, thresholdPlane } from '../imaging/planeArithmetic';
+import { sumPlane } from '../imaging/planeArithmetic';
 import { cropPlane } from '../imaging/resample';
-import { estimateHairFlow } from './hairColor/hairFlow';
-import { hasVisibleHair } from './hairColor/hairPigment';
-import { getLogLuma } from './hairColor/hairShade';
+import { hasVisibleHair, measureHairCoherence } from './hairColor/hairPigment';
 import { findHaircutRefusal, isHeadCovered } from './haircut/findHaircutRefusal';
 import { TEXTURES } from './haircut/textures';
 import type { HairStyle } from './restyleHair';
@@ -62,11 +60,7 @@ export function selectBestLookHair(
 ): HairStyle | null {
   if (!hasVisibleHair(subject) || isHeadCovered(subject)) return null;
   const lengthCm = estimateHairLengthCm(subject);
-  const { coherence } = estimateHairFlow(
-    getLogLuma(subject.image),
-    thresholdPlane(subject.masks.hair, 0.95),
-    subject.frame.pixelsPerCm,
-  );
+  const coherence = measureHairCoherence(subject);
   const candidates = ALL_CUTS.filter(
     cut => faceShape in cut.reasons && !findHaircutRefusal(subject, cut.groom),
   );

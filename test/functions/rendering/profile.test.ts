@@ -18,15 +18,18 @@ beforeAll(async () => {
 });
 
 /** Only a strip at the left is traced, which keeps the test fast. */
-function renderStrip(request, seed = 1) {
-  const personAlpha = computePlane({ width: 64, height: 64 }, (_, x) => Number(x > 6));
+async function renderStrip(request, seed = 1) {
+  const backgroundMask = computePlane({ width: 64, height: 64 }, (_, x) => Number(x < 6));
   return getLumaPlane(
-    cropImage(renderBackdrop({ request, personAlpha, isLitFromRight: false, exposure: 1, seed }), {
-      left: 0,
-      top: 0,
-      width: 48,
-      height: 512,
-    }),
+    cropImage(
+      await renderBackdrop({ request, backgroundMask, isLitFromRight: false, exposure: 1, seed }),
+      {
+        left: 0,
+        top: 0,
+        width: 48,
+        height: 512,
+      },
+    ),
   );
 }
 
@@ -55,12 +58,14 @@ test('a photo cropped to the face is refused', async () => {
   );
 });
 
-test.each(SCENE_LOCATION_LABELS)('another seed gives another variation of %s', location => {
-  expect(sumPlane(renderStrip({ location }, 1))).not.toBe(sumPlane(renderStrip({ location }, 2)));
+test.each(SCENE_LOCATION_LABELS)('another seed gives another variation of %s', async location => {
+  expect(sumPlane(await renderStrip({ location }, 1))).not.toBe(
+    sumPlane(await renderStrip({ location }, 2)),
+  );
 });
 
-test('night is darker than day', () => {
-  expect(sumPlane(renderStrip({ location: 'Seaside', time: 'night' }))).toBeLessThan(
-    0.7 * sumPlane(renderStrip({ location: 'Seaside' })),
+test('night is darker than day', async () => {
+  expect(sumPlane(await renderStrip({ location: 'Seaside', time: 'night' }))).toBeLessThan(
+    0.7 * sumPlane(await renderStrip({ location: 'Seaside' })),
   );
 });

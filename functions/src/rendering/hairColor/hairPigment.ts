@@ -7,17 +7,22 @@ import {
   type Rgb,
 } from '../../imaging/color';
 import { lerp, smoothstep } from '../../imaging/math';
+import { getMaskBox } from '../../imaging/morphology';
 import { getPolygonColors } from '../../imaging/paint';
-import { sampleMaskIndices, sumPlane } from '../../imaging/planeArithmetic';
+import { sampleMaskIndices, sumPlane, thresholdPlane } from '../../imaging/planeArithmetic';
+import { cropImage, cropPlane } from '../../imaging/resample';
 import { EYES, getBrowOutline } from '../../vision/faceLandmarks';
 import { getLandmarks } from '../../vision/faceMesh';
 import { getLitColor } from '../photoLighting';
 import type { Subject } from '../subject';
+import { estimateHairFlow } from './hairFlow';
+import { getLogLuma } from './hairShade';
 
 const SAMPLE_COUNT = 2000;
 const MIN_HAIR_AREA_CM2 = 14;
 /** With less hair than this, scalp shows through it, and the brows tell its color better. */
 const SHAVED_AREA_RANGE_CM2 = [25, 55] as const;
+const STUBBLE_COHERENCE_RANGE = [0.33, 0.43] as const;
 const MIN_DYED_COOL_RATIO = 1.9;
 const MIN_CONFIDENT_PROBABILITY = 0.85;
 /** Skin shows through the brows, so scalp hair is darker than their pixels. */
@@ -36,6 +41,25 @@ function getHairAreaCm2({ masks, frame }: Subject): number {
 
 export function hasVisibleHair(subject: Subject): boolean {
   return getHairAreaCm2(subject) >= MIN_HAIR_AREA_CM2;
+}
+
+/** Returns how well neighboring strands agree in direction: low for stubble and coils, high for straight hair. */
+export function measureHairCoherence({ image, masks, frame }: Subject): number {
+  const box = getMaskBox(masks.hair);
+  return estimateHairFlow(
+    getLogLuma(cropImage(image, box)),
+    thresholdPlane(cropPlane(masks.hair, box), 0.95),
+    frame.pixelsPerCm,
+  ).coherence;
+}
+
+/** From 0 for a bald or shaved head to 1 for hair that hides the scalp, even if it is tied back flat. */
+function measureFullness(subject: Subject): number {
+  if (!hasVisibleHair(subject)) return 0;
+  const byArea = smoothstep(...SHAVED_AREA_RANGE_CM2, getHairAreaCm2(subject));
+  return byArea === 1
+    ? 1
+    : Math.max(byArea, smoothstep(...STUBBLE_COHERENCE_RANGE, measureHairCoherence(subject)));
 }
 
 /** A slight green or blue in hair is a reflection of the surroundings; a strong one is dye, and stays. */
@@ -60,8 +84,7 @@ export function measureHairColor(subject: Subject): Rgb {
   const colors = sampleMaskIndices(masks.hair, SAMPLE_COUNT)
     .filter(index => masks.hair.data[index] >= MIN_CONFIDENT_PROBABILITY)
     .map(index => getLinearPixel(image, index));
-  const fullness =
-    colors.length === 0 ? 0 : smoothstep(...SHAVED_AREA_RANGE_CM2, getHairAreaCm2(subject));
+  const fullness = colors.length === 0 ? 0 : measureFullness(subject);
   const [browBased, hairBased] = [
     estimateColorFromBrows(subject),
     getTrimmedMeanColor(colors, 0.2, 0.62),

@@ -7,7 +7,7 @@ import { invertMask, multiplyPlanes, sampleMaskIndices } from '../../imaging/pla
 import { createHairShader, type ShadeHair } from '../hairColor/hairShader';
 import type { PhotoLighting } from '../photoLighting';
 import { shadeSkin } from './plate/shadeSkin';
-import type { Hair } from './renderHairLayer';
+import type { HairLayer } from './strands/Strands';
 
 /** The scales of the contact shadow and of the gaps: between bundles, and between locks. */
 const SIGMA_CM = { near: 0.35, far: 1.1 };
@@ -27,7 +27,8 @@ type BlurredPlanes = Record<keyof typeof SIGMA_CM, Float32Array>;
 export interface CompositeInput {
   /** The person without hair. */
   plate: RgbImage;
-  hair: Hair;
+  hair: HairLayer;
+  scalpDensity: Plane;
   /** The pixels that hair casts a shadow on. */
   shadowReceiver: Plane;
   /** The face and neck. */
@@ -140,7 +141,7 @@ export function compositeHair(input: CompositeInput): RgbImage {
   const shadeHair = createHairShader(hairColor, lighting.lightColor);
   const blurredCoverage = blurAtBothScales(hair.coverage, pixelsPerCm);
   drawShadow(canvas, input, blurredCoverage);
-  drawScalp(canvas, hair.scalpDensity, noise, shadeHair);
+  drawScalp(canvas, input.scalpDensity, noise, shadeHair);
   drawStrands(canvas, input, getShadeGains(input, blurredCoverage), noise, shadeHair);
   return canvas;
 }

@@ -1,55 +1,57 @@
 import type { Cut } from '../../catalog/Cut';
 import type { RgbImage } from '../../imaging/image';
-import { dilateMask } from '../../imaging/morphology';
 import { createWhiteNoise } from '../../imaging/noise';
-import { addPlanes, smoothstepPlane } from '../../imaging/planeArithmetic';
+import { addPlanes } from '../../imaging/planeArithmetic';
 import { createRandom } from '../../imaging/random';
-import { resizePlane } from '../../imaging/resample';
+import { runInWorker, runOnThisThread } from '../../worker/runInWorker';
 import type { HairEditInput } from '../HairEditInput';
 import { reduceSubject } from '../subject';
 import { compositeHair } from './compositeHair';
 import { fitHead } from './fitHead';
 import { createLayout, createOccluder } from './plate/layout';
 import { removeHair } from './plate/removeHair';
-import { renderHairLayer } from './renderHairLayer';
+import { renderScalpDensity } from './renderScalpDensity';
 
-/** Replaces the person's hair with `cut`. */
-export function renderHaircut(
+/** Replaces the person's hair with `cut`. The worker draws the new hair while this thread removes the old. */
+export async function renderHaircut(
   { subject, lighting, hairColor, seed }: HairEditInput,
   cut: Cut,
-): RgbImage {
+): Promise<RgbImage> {
+  const { image, masks, frame } = subject;
   const keepsEars = cut.groom.generator !== 'draped';
   const reduced = reduceSubject(subject);
   const reducedHead = fitHead(reduced);
-  const head = { ...reducedHead, frame: subject.frame };
+  const head = { ...reducedHead, frame };
   const layout = createLayout(reduced, reducedHead, keepsEars);
   const occluder = createOccluder(layout, subject);
-  const hair = renderHairLayer({ head, cut, occluder, sideBalance: lighting.sideBalance, seed });
+  const noise = createWhiteNoise(image, seed);
 
-  const exposed = dilateMask(
-    smoothstepPlane(0.99, 0.97, resizePlane(hair.coverage, reduced.image)),
-    0.5 * reduced.frame.pixelsPerCm,
-  );
-  const noise = createWhiteNoise(subject.image, seed);
-  const plate = removeHair({
-    subject,
-    reduced,
-    head,
-    layout,
-    exposed,
-    keepsEars,
-    grainLevels: lighting.grainLevels,
-    noise,
-    random: createRandom(seed),
-  });
+  const [hair, { plate, scalpDensity }] = await Promise.all([
+    runInWorker('renderStrands', { head, cut, occluder, sideBalance: lighting.sideBalance, seed }),
+    runOnThisThread(() => ({
+      plate: removeHair({
+        subject,
+        reduced,
+        head,
+        layout,
+        keepsEars,
+        grainLevels: lighting.grainLevels,
+        noise,
+        random: createRandom(seed),
+      }),
+      scalpDensity: renderScalpDensity(head, cut.groom, image),
+    })),
+  ]);
+  const skin = addPlanes(masks.faceSkin, masks.bodySkin);
   return compositeHair({
     plate,
     hair,
+    scalpDensity,
     shadowReceiver: occluder.alpha,
-    skin: addPlanes(subject.masks.faceSkin, subject.masks.bodySkin),
+    skin,
     hairColor,
     lighting,
-    pixelsPerCm: head.frame.pixelsPerCm,
+    pixelsPerCm: frame.pixelsPerCm,
     noise,
   });
 }

@@ -15,8 +15,7 @@ export interface PlateInput {
   /** In the pixels of `subject`. */
   head: Head;
   layout: Layout;
-  /** At the reduced size: 0 where the new hair hides the plate, so that no detail is needed. */
-  exposed: Plane;
+
   keepsEars: boolean;
   grainLevels: number;
   /** White noise, in the size of `subject`. */
@@ -48,7 +47,7 @@ export function cropPlateInput(
       reduced: cropSubject(reduced, reducedBox),
       head: { ...input.head, frame: croppedSubject.frame },
       layout: mapValues(layout, plane => cropPlane(plane, reducedBox)),
-      exposed: cropPlane(input.exposed, reducedBox),
+
       noise: cropPlane(input.noise, box),
     },
   };

@@ -62,15 +62,15 @@ function estimatePlainBackground({ reduced, layout }: PlateInput, background: Pl
   return extrapolateColor(image, inliers, 0.9 * frame.pixelsPerCm);
 }
 
-/** Inpaints the busy parts of `hole` that remain visible beside the head and its new hair. */
+/** Inpaints the busy parts of `hole` that remain visible beside the person. */
 function drawStructure(
   fill: RgbImage,
-  { subject, reduced, layout, exposed, random }: PlateInput,
+  { subject, reduced, layout, random }: PlateInput,
   { background, busyness, hole }: Record<'background' | 'busyness' | 'hole', Plane>,
 ): void {
   const { pixelsPerCm } = reduced.frame;
   const outside = invertMask(layout.silhouette);
-  const busyHole = multiplyPlanes(hole, exposed, busyness);
+  const busyHole = multiplyPlanes(hole, busyness);
   if (sumPlane(multiplyPlanes(busyHole, outside)) < MIN_BUSY_AREA_CM2 * pixelsPerCm ** 2) return;
   const target = multiplyPlanes(busyHole, dilateMask(outside, 0.6 * pixelsPerCm));
   const source = multiplyPlanes(

@@ -18,7 +18,7 @@ const JAW_SHADE = 0.25;
 
 /** Draws neck and clothes over the old hair. */
 export function fillBody(canvas: RgbImage, input: PlateInput): void {
-  const { subject, reduced, layout, exposed, random } = input;
+  const { subject, reduced, layout, random } = input;
   const {
     image,
     masks,
@@ -40,8 +40,7 @@ export function fillBody(canvas: RgbImage, input: PlateInput): void {
   );
   const clothesHole = computePlane(
     hole,
-    index =>
-      hole.data[index] * bodyMask.data[index] * (1 - isSkin.data[index]) * exposed.data[index],
+    index => hole.data[index] * bodyMask.data[index] * (1 - isSkin.data[index]),
   );
   const fill =
     sumPlane(clothesHole) > MIN_TEXTURED_AREA_CM2 * pixelsPerCm ** 2

@@ -1,12 +1,10 @@
-import { vec3 } from 'gl-matrix';
 import { getBoundingBox, getDistance } from '../../../imaging/geometry';
 import { computePlane, type Plane } from '../../../imaging/image';
 import { clamp, smoothstep } from '../../../imaging/math';
 import { convertPlaneToMat, cv, filterPlane } from '../../../imaging/openCv';
 import { sumPlane } from '../../../imaging/planeArithmetic';
 import type { PointLight } from '../world/World';
-import { CAMERA_POSITION, getCameraRay, projectToPicture } from './camera';
-import { SolidIndex } from './SolidIndex';
+import { projectToPicture } from './camera';
 
 const FOCUS_DISTANCE_M = 0.9;
 /** Highlights spread slightly wider than the blur, as their dim edge is still visible. */
@@ -26,26 +24,18 @@ export function applyLensBlur(plane: Plane, radiusPx: number): Plane {
   );
 }
 
-/** Adds the disc of each light that the camera sees to `channels`, in place. */
+/** Adds the disc of each light  to `channels`, in place. */
 export function drawBokeh(
   channels: Plane[],
   lights: PointLight[],
-  solidIndex: SolidIndex,
+
   blurRadius: number,
 ): void {
   const sizePx = channels[0].width;
-  for (const { position, color, kind } of lights) {
-    if (kind === 'fill' || position[2] <= FOCUS_DISTANCE_M) continue;
+  for (const { position, color } of lights) {
+    if (position[2] <= FOCUS_DISTANCE_M) continue;
     const { u, v } = projectToPicture(position);
-    if (
-      solidIndex.findHit(
-        CAMERA_POSITION,
-        getCameraRay(u, v),
-        vec3.distance(CAMERA_POSITION, position),
-        true,
-      )
-    )
-      continue;
+
     const center = { x: u * sizePx, y: v * sizePx };
     const radiusPx = BOKEH_SCALE * blurRadius * sizePx * (1 - FOCUS_DISTANCE_M / position[2]);
     const box = getBoundingBox([center], radiusPx + 1, channels[0]);
