@@ -4,6 +4,7 @@ import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Image } from 'expo-image';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { Images } from 'react-native-nitro-image';
 import Share from 'react-native-share';
 import { nativeGallery } from '../../../../src/services/gallery/nativeGallery';
 import { nativeMediaStore } from '../../../../src/services/mediaStore/nativeMediaStore';
@@ -37,6 +38,19 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 }));
 jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn() } }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-nitro-image', () => ({
+  Images: {
+    loadFromFileAsync: async () => ({ width: 600, height: 800 }),
+    createBlankImage: jest.fn(() => ({
+      renderInto: () => ({
+        async saveToTemporaryFileAsync() {
+          mockFiles.set('/cache/flattened.jpg', 'flattened bytes');
+          return '/cache/flattened.jpg';
+        },
+      }),
+    })),
+  },
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const CACHE_JPEG_URI = expect.stringMatching(/^file:\/\/\/cache\/[^/]+\.jpg$/);
@@ -118,6 +132,20 @@ test('nativePhotoResizer requests a JPEG without metadata and removes the output
     false,
     { mode: 'contain', onlyScaleDown: true },
   );
+  expect(mockFiles.size).toBe(0);
+});
+
+test('nativePhotoResizer draws a PNG on white on Android and leaves no file', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  mockFiles.set('/cache/resized.PNG', 'bytes');
+  ImageResizer.createResizedImage.mockResolvedValue({ path: '/cache/resized.PNG' });
+
+  const { base64 } = await nativePhotoResizer
+    .resizePhoto('file:///cache/cutout.png', 1280)
+    .finally(platform.restore);
+
+  expect(Images.createBlankImage).toHaveBeenCalledWith(600, 800, true, { r: 1, g: 1, b: 1 });
+  expect(base64).toBe('flattened bytes');
   expect(mockFiles.size).toBe(0);
 });
 
