@@ -14,11 +14,14 @@ export interface GenerateButtonProps extends Pick<
   'onPress' | 'isDisabled' | 'isBusy'
 > {
   kind: GenerationKind;
+  /** Shown above the button, unless the allowance is exhausted. */
+  caption?: string;
 }
 
 /** The main button of a generation, with the allowance left or the time at which it refills. */
 export function GenerateButton({
   kind,
+  caption,
   onPress,
   isDisabled,
   isBusy,
@@ -27,11 +30,15 @@ export function GenerateButton({
   const isPending = useAppSelector(state => selectJob(state, kind)?.status === 'pending');
   const { data: allowance } = useAllowanceQuery();
   const remainingCount = useRemainingCount(kind);
+  const visibleCaption =
+    allowance && remainingCount === 0
+      ? `Your allowance refills ${formatResetTime(allowance)}.`
+      : caption;
   return (
     <Stack gap="xs">
-      {allowance && remainingCount === 0 && (
-        <Text variant="caption" color="textSecondary" isCentered>
-          Your allowance refills {formatResetTime(allowance)}.
+      {visibleCaption !== undefined && (
+        <Text variant="badge" color="textSecondary" isCentered>
+          {visibleCaption}
         </Text>
       )}
       <Button

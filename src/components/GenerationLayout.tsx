@@ -85,7 +85,7 @@ export function GenerationLayout({
       {job.isPending && <ScanLine />}
     </>
   ) : (
-    illustration
+    <View style={styles.illustration}>{illustration}</View>
   );
 
   return (
@@ -147,7 +147,13 @@ const styles = StyleSheet.create({
   photoArea: { flexGrow: 1 },
   topScrim: { paddingBottom: spacing.xl },
   bottomScrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '24%' },
-  insetPicture: { flex: 1, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  illustration: { flex: 1, maxHeight: 300 },
+  insetPicture: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.md,
+  },
   options: { flexGrow: 0 },
   optionsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   lockedOptions: { opacity: 0.6, pointerEvents: 'none' },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing, type ColorToken } from '../config/theme';
 import { useServices } from '../hooks/useServices';
 import { CheckMark } from './CheckMark';
 import { ChevronRightIcon, type Icon } from './icons';
 import { Row, Stack } from './Stack';
+import { Switch, type SwitchProps } from './Switch';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -67,21 +68,11 @@ export function SwitchRow({
   isOn,
   onChange,
   ...content
-}: RowContent & { isOn: boolean; onChange: (isOn: boolean) => void }): ReactNode {
+}: RowContent & Omit<SwitchProps, 'label'>): ReactNode {
   return (
     <ListRow
       {...content}
-      trailing={
-        <Switch
-          // Switch does not translate aria-label for the native view.
-          accessibilityLabel={content.title}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={spacing.xs}
-          thumbColor={colors.text}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-        />
-      }
+      trailing={<Switch label={content.title} isOn={isOn} onChange={onChange} />}
     />
   );
 }

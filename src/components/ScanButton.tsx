@@ -4,10 +4,13 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useEnsureAccess } from '../hooks/useEnsureAccess';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsOnline, selectJob } from '../store/selectors';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { ScanFaceIcon } from './icons';
 
-export function ScanButton({ label = 'Scan my face' }: { label?: string }): ReactNode {
+export function ScanButton({
+  label = 'Scan my face',
+  variant,
+}: Partial<Pick<ButtonProps, 'label' | 'variant'>>): ReactNode {
   const navigation = useAppNavigation();
   const ensureAccess = useEnsureAccess();
   const isOnline = useAppSelector(selectIsOnline);
@@ -23,6 +26,7 @@ export function ScanButton({ label = 'Scan my face' }: { label?: string }): Reac
   return (
     <Button
       label={label}
+      variant={variant}
       icon={ScanFaceIcon}
       isDisabled={!isOnline}
       isBusy={openScan.isPending}

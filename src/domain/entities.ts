@@ -36,6 +36,8 @@ export const analysisSchema = selfieAnalysisSchema.extend({
   thumbnailAspectRatio: aspectRatioSchema,
 });
 export type Analysis = z.infer<typeof analysisSchema>;
+/** An Analysis without `steps`, its only part that changes. */
+export type AnalysisReading = Omit<Analysis, 'steps'>;
 
 const generationBaseSchema = z.object({ title: z.string(), sourceAnalysisId: idSchema.nullable() });
 

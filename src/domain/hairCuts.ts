@@ -1,6 +1,8 @@
+import { compact, partition, uniqBy, zip } from 'es-toolkit';
 import type { HairCut, HairLength, HairTexture } from '../../contract/catalog';
 import type { FaceShape } from '../../contract/faceShape';
 
+const SUGGESTED_CUT_COUNT = 8;
 const CM_PER_INCH = 2.54;
 const EIGHTH_GLYPHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 /** Lengths below this are rounded to an eighth of an inch, as clipper guards are; others to a half. */
@@ -25,6 +27,22 @@ export function filterCuts(cuts: HairCut[], faceShape: FaceShape, filter: CutFil
       (filter.length === null || cut.length === filter.length) &&
       (filter.texture === null || cut.texture === filter.texture) &&
       (!filter.isBarberOnly || cut.isBarberCut),
+  );
+}
+
+function getDistinctCuts(cuts: HairCut[]): HairCut[] {
+  return uniqBy(cuts, ({ length, texture }) => `${length}/${texture}`);
+}
+
+/** Returns a few cuts for `faceShape`, alternating salon and barber cuts to assume no gender. */
+export function suggestCuts(cuts: HairCut[], faceShape: FaceShape): HairCut[] {
+  const [barberCuts, salonCuts] = partition(
+    cuts.filter(cut => cut.shapes.includes(faceShape)),
+    cut => cut.isBarberCut,
+  );
+  return compact(zip(getDistinctCuts(salonCuts), getDistinctCuts(barberCuts)).flat()).slice(
+    0,
+    SUGGESTED_CUT_COUNT,
   );
 }
 

@@ -1,10 +1,8 @@
-import type { Analysis } from '../domain/entities';
+import type { AnalysisReading } from '../domain/entities';
 import { selectLatestAnalysis } from '../store/selectors';
 import { useAppSelector } from './useStore';
 
-/** Omits `steps`, the only part that changes, so that a tick does not render the caller. */
-export type AnalysisReading = Omit<Analysis, 'steps'>;
-
+/** Compares by id, so that ticking a step does not render the caller. */
 export function useLatestAnalysis(): AnalysisReading | undefined {
   return useAppSelector(selectLatestAnalysis, (previous, next) => previous?.id === next?.id);
 }

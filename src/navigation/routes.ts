@@ -19,7 +19,8 @@ export type StackParamList = {
   Consent: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Scan: undefined;
-  Capture: { subject: CaptureSubject };
+  /** With `isForTryOn`, a garment is kept for this app run instead of being added to the closet. */
+  Capture: { subject: CaptureSubject; isForTryOn?: boolean };
   PhotoGuide: { subject: 'selfie' | 'body' };
   Paywall: undefined;
   Analysis: { analysisId: string };

@@ -32,7 +32,7 @@ export function selectCatalog(state: RootState): Catalog | undefined {
   return state.records.catalog[SINGLETON_ID];
 }
 
-export function selectBodyPhoto(state: RootState): BodyPhoto | undefined {
+function selectBodyPhoto(state: RootState): BodyPhoto | undefined {
   return state.records.bodyPhoto[SINGLETON_ID];
 }
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { HairParams } from '../../contract/generate';
 import type { GeneratedResult, PhotoFile } from '../domain/entities';
 import { getJobKey, type Job, type JobOutcome } from '../domain/job';
 import type { Problem } from '../domain/problem';
@@ -23,6 +24,8 @@ export interface SessionState {
   /** Results whose write failed. Their images are held in memory by the media store. */
   unsavedResults: Record<string, GeneratedResult>;
   closetProgress: Partial<Record<ClosetTask, Progress>>;
+  /** The choices in Hair Studio. `cutId` is remembered while `keepCut` is on. */
+  hairSelection: HairParams;
 }
 
 const initialState: SessionState = {
@@ -31,6 +34,7 @@ const initialState: SessionState = {
   problems: {},
   unsavedResults: {},
   closetProgress: {},
+  hairSelection: { cutId: null, colorId: null, keepCut: false },
 };
 
 /** State that lasts for one app run. */
@@ -55,6 +59,9 @@ export const sessionSlice = createSlice({
     resultSaveFailed(state, { payload }: PayloadAction<GeneratedResult>) {
       state.unsavedResults[payload.id] = payload;
     },
+    hairSelectionChanged(state, { payload }: PayloadAction<Partial<HairParams>>) {
+      Object.assign(state.hairSelection, payload);
+    },
     closetProgressChanged(
       state,
       { payload }: PayloadAction<{ task: ClosetTask; progress?: Progress }>,
@@ -72,5 +79,6 @@ export const {
   jobSettled,
   problemsCleared,
   resultSaveFailed,
+  hairSelectionChanged,
   closetProgressChanged,
 } = sessionSlice.actions;

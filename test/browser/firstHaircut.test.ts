@@ -70,13 +70,16 @@ test(
       const result = page.getByRole('img', { name: /^Your result/ });
       const { x, y, width, height } = await result.boundingBox();
       const clip = { x, y, width, height: height / 2 };
-      const resultPixels = await page.screenshot({ clip });
       await result.hover();
       await page.mouse.down();
       await page.getByRole('img', { name: 'Your original photo' }).waitFor();
-      expect((await page.screenshot({ clip })).equals(resultPixels)).toBe(false);
+      const sourcePixels = await page.screenshot({ clip });
       await page.mouse.up();
-      await result.waitFor();
+      await expect
+        .poll(async () => sourcePixels.equals(await page.screenshot({ clip })), {
+          timeout: STEP_TIMEOUT_MS,
+        })
+        .toBe(false);
 
       expect(await page.pageErrors()).toEqual([]);
     }),

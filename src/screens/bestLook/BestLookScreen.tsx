@@ -47,6 +47,11 @@ export function BestLookScreen(): ReactNode {
   const { title, description } = INTENSITY_DETAILS[makeupIntensity];
   const params = { bestLookAdvice: analysis.bestLookAdvice, makeupIntensity, keepHair };
 
+  function changeIntensity(intensity: MakeupIntensity): void {
+    setMakeupIntensity(intensity);
+    job.clearProblem();
+  }
+
   function changeKeepHair(isOn: boolean): void {
     setKeepHair(isOn);
     job.clearProblem();
@@ -65,7 +70,7 @@ export function BestLookScreen(): ReactNode {
       }}
     >
       <Text color="textSecondary">{description}</Text>
-      <PillTabs labels={INTENSITY_LABELS} value={makeupIntensity} onChange={setMakeupIntensity} />
+      <PillTabs labels={INTENSITY_LABELS} value={makeupIntensity} onChange={changeIntensity} />
       <SwitchRow title="Keep my hair" isOn={keepHair} onChange={changeKeepHair} />
     </GenerationLayout>
   );

@@ -32,18 +32,18 @@ function showImportProblems(problems: Problem[]): void {
 }
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
-  const { subject } = route.params;
+  const { subject, isForTryOn } = route.params;
   const dispatch = useAppDispatch();
   const closetCapacity = useAppSelector(selectClosetCapacity);
 
-  async function importPersonPhoto(uri: string): Promise<void> {
+  async function importPhoto(uri: string): Promise<void> {
     await (subject === 'body'
       ? dispatch(importBodyPhoto(uri))
-      : dispatch(importUpload('selfie', uri)));
+      : dispatch(importUpload(subject === 'garment' ? 'garment' : 'selfie', uri)));
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  async function importGarments(uri: string, ...otherUris: string[]): Promise<void> {
+  async function addToCloset(uri: string, ...otherUris: string[]): Promise<void> {
     if (otherUris.length > 0) {
       // Closet shows the progress.
       navigation.goBack();
@@ -60,7 +60,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
 
   return (
     <Screen
-      title={TITLES[subject]}
+      title={isForTryOn ? 'Piece to try on' : TITLES[subject]}
       isModal
       isPhotoPage
       actions={
@@ -69,10 +69,10 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
         )
       }
     >
-      {subject === 'garment' ? (
-        <CameraCapture subject={subject} maxPhotoCount={closetCapacity} onPhotos={importGarments} />
+      {subject === 'garment' && !isForTryOn ? (
+        <CameraCapture subject={subject} maxPhotoCount={closetCapacity} onPhotos={addToCloset} />
       ) : (
-        <CameraCapture subject={subject} onPhotos={importPersonPhoto} />
+        <CameraCapture subject={subject} onPhotos={importPhoto} />
       )}
     </Screen>
   );

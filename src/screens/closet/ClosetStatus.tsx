@@ -2,10 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ListChecksIcon, PaletteIcon } from '../../components/icons';
-import { Notice } from '../../components/Notice';
+import { ListChecksIcon } from '../../components/icons';
 import { ProgressBar } from '../../components/ProgressBar';
-import { ScanButton } from '../../components/ScanButton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../domain/formatting';
@@ -17,18 +15,7 @@ import {
   selectLatestAnalysisId,
   selectUncheckedItems,
 } from '../../store/selectors';
-
-export function ScanFirstNotice(): ReactNode {
-  return (
-    <Notice
-      icon={PaletteIcon}
-      title="Scan to find your colors"
-      message="We compare each piece with the colors from your scan."
-    >
-      <ScanButton />
-    </Notice>
-  );
-}
+import { ScanFirstNotice } from './ScanFirstNotice';
 
 /** The progress of an import or a check, or else the way to check what is unchecked. */
 export function ClosetStatus(): ReactNode {

@@ -47,7 +47,7 @@ export function SuggestionList({ addButton }: { addButton: ReactNode }): ReactNo
                   <Text variant="caption" color="textMuted">
                     {isMissingCategory
                       ? 'Your closet has nothing of this kind.'
-                      : 'You have none in this best color.'}
+                      : 'One of your best colors.'}
                   </Text>
                 </Stack>
               </Card>

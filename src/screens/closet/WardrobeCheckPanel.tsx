@@ -16,7 +16,7 @@ import { useEnsureAccess } from '../../hooks/useEnsureAccess';
 import { useJob } from '../../hooks/useJob';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline, selectLatestAnalysisId } from '../../store/selectors';
-import { ScanFirstNotice } from './ClosetStatus';
+import { ScanFirstNotice } from './ScanFirstNotice';
 import { getVerdictBadge } from './verdictBadge';
 
 /** Shows an item's verdict, and for a subscriber refreshes a missing or stale one at once. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HorizontalList } from '../../components/HorizontalList';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { SelectableSwatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -36,17 +36,18 @@ export function DrapeScreen({ navigation, route }: ScreenProps<'Drape'>): ReactN
             </Text>
           </Stack>
           <HorizontalList>
-            {swatches.map(({ name, hex }) => (
-              <Touchable
-                key={hex}
-                label={name}
-                aria-selected={hex === colorHex}
-                onPress={() => navigation.setParams({ colorHex: hex })}
-                style={styles.swatch}
-              >
-                <SelectableSwatch hex={hex} isSelected={hex === colorHex} />
-              </Touchable>
-            ))}
+            <Row gap="none" style={styles.swatches}>
+              {swatches.map(({ name, hex }) => (
+                <Touchable
+                  key={hex}
+                  label={name}
+                  aria-selected={hex === colorHex}
+                  onPress={() => navigation.setParams({ colorHex: hex })}
+                >
+                  <SelectableSwatch hex={hex} isSelected={hex === colorHex} />
+                </Touchable>
+              ))}
+            </Row>
           </HorizontalList>
         </>
       }
@@ -70,5 +71,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  swatch: { flexGrow: 1, alignItems: 'center' },
+  swatches: { flexGrow: 1, justifyContent: 'space-between' },
 });

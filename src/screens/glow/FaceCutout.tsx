@@ -37,6 +37,6 @@ export function FaceCutout({
 }
 
 const styles = StyleSheet.create({
-  oval: { width: '50%', aspectRatio: 3 / 4, borderRadius: '50%', overflow: 'hidden' },
+  oval: { width: '58%', aspectRatio: 3 / 4, borderRadius: '50%', overflow: 'hidden' },
   photo: { position: 'absolute', left: '50%', top: '50%' },
 });

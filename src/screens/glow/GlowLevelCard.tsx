@@ -10,19 +10,21 @@ interface GlowLevelCardProps {
   glowLevel: number;
   /** Null for the first scan. */
   glowChange: number | null;
+  /** An action under the gauge. */
+  children?: ReactNode;
 }
 
 function describeChange(glowChange: number | null): string {
-  if (glowChange === null) return 'Only what you can change today.';
+  if (glowChange === null) return 'From light, grooming and what you wear';
   return glowChange === 0
     ? 'Same as your last scan'
     : `${formatSignedNumber(glowChange)} since your last scan`;
 }
 
-export function GlowLevelCard({ glowLevel, glowChange }: GlowLevelCardProps): ReactNode {
+export function GlowLevelCard({ glowLevel, glowChange, children }: GlowLevelCardProps): ReactNode {
   const hasRisen = glowChange !== null && glowChange > 0;
   return (
-    <Card>
+    <Card gap="md">
       <AdaptiveRow gap="md">
         <Gauge level={glowLevel} />
         <Stack gap="xxs" style={styles.texts}>
@@ -32,6 +34,7 @@ export function GlowLevelCard({ glowLevel, glowChange }: GlowLevelCardProps): Re
           <Text color={hasRisen ? 'success' : 'textMuted'}>{describeChange(glowChange)}</Text>
         </Stack>
       </AdaptiveRow>
+      {children}
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function GlowScreen(): ReactNode {
       }
     >
       {analysis ? (
-        <GlowProfile analysis={analysis} scanButton={<ScanButton label="Scan again" />} />
+        <GlowProfile analysis={analysis} isLatest />
       ) : (
         <EmptyState
           illustration={<ScanIllustration />}

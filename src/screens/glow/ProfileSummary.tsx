@@ -6,8 +6,8 @@ import { StoredImage } from '../../components/StoredImage';
 import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { colors, radii } from '../../config/theme';
+import type { AnalysisReading } from '../../domain/entities';
 import { formatDate } from '../../domain/formatting';
-import type { AnalysisReading } from '../../hooks/useLatestAnalysis';
 
 export function ProfileSummary({
   thumbnailPath,

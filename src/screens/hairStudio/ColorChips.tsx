@@ -2,49 +2,59 @@ import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Undertone } from '../../../contract/color';
-import { HAIR_COLORS, type HairColor } from '../../../contract/hairColors';
+import { HAIR_COLORS, type HairColorId } from '../../../contract/hairColors';
 import { HorizontalList } from '../../components/HorizontalList';
 import { SparklesIcon } from '../../components/icons';
 import { Row, Stack } from '../../components/Stack';
 import { SelectableSwatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, radii, sizes, spacing } from '../../config/theme';
 
 interface ColorChipsProps {
   undertone: Undertone;
-  selectedColor: HairColor | undefined;
-  /** Receives undefined when the selected color is tapped again. */
-  onChange: (color: HairColor | undefined) => void;
+  selectedColorId: HairColorId | null;
+  /** Shown opposite the heading. */
+  accessory: ReactNode;
+  /** Receives null when the selected color is tapped again. */
+  onChange: (colorId: HairColorId | null) => void;
 }
 
 const SUITS_ICON = <SparklesIcon size={12} color={colors.success} />;
 
-export function ColorChips({ undertone, selectedColor, onChange }: ColorChipsProps): ReactNode {
+export function ColorChips({
+  undertone,
+  selectedColorId,
+  accessory,
+  onChange,
+}: ColorChipsProps): ReactNode {
   const [suitingColors, otherColors] = partition(HAIR_COLORS, color =>
     color.undertones.includes(undertone),
   );
   return (
-    <Stack gap="xs">
-      <Row gap="xxs">
-        <Text variant="label" role="heading" style={styles.heading}>
-          Color
-        </Text>
-        {SUITS_ICON}
-        <Text variant="caption" color="textMuted">
-          suits your undertone
-        </Text>
+    <Stack gap="none">
+      <Row gap="xs" isWrapping style={styles.header}>
+        <Row gap="xxs">
+          <Text variant="label" role="heading" style={styles.heading}>
+            Color
+          </Text>
+          {SUITS_ICON}
+          <Text variant="caption" color="textMuted">
+            Suits you
+          </Text>
+        </Row>
+        {accessory}
       </Row>
       <HorizontalList>
         {[...suitingColors, ...otherColors].map(color => {
-          const isSelected = color.id === selectedColor?.id;
+          const isSelected = color.id === selectedColorId;
           const isSuiting = suitingColors.includes(color);
           return (
             <Touchable
               key={color.id}
               label={isSuiting ? `${color.name}, suits your undertone` : color.name}
               aria-selected={isSelected}
-              onPress={() => onChange(isSelected ? undefined : color)}
+              onPress={() => onChange(isSelected ? null : color.id)}
               style={styles.chip}
             >
               <View>
@@ -63,7 +73,8 @@ export function ColorChips({ undertone, selectedColor, onChange }: ColorChipsPro
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexShrink: 0 },
+  header: { minHeight: sizes.touchTarget, alignContent: 'center', justifyContent: 'space-between' },
+  heading: { marginRight: spacing.xxs },
   chip: { minWidth: 58, alignItems: 'center', gap: spacing.xxs },
   mark: {
     position: 'absolute',

@@ -1,10 +1,11 @@
 import { capitalize } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { HairCut } from '../../../contract/catalog';
 import type { FaceShape } from '../../../contract/faceShape';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CutPicture } from '../../components/CutPicture';
 import { Grid } from '../../components/Grid';
 import { CalendarCheckIcon, ScissorsIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
@@ -17,32 +18,33 @@ import { colors } from '../../config/theme';
 import { filterCuts, type CutFilter } from '../../domain/hairCuts';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { CutFilters } from './CutFilters';
-import { CutPicture } from './CutPicture';
 
 const LIST_LABELS = { faceMatch: 'For your face', weekly: 'Cut of the week', trending: 'Trending' };
 const NO_RESTRICTIONS = { length: null, texture: null, isBarberOnly: false };
 
-const WEEKLY_NOTE = (
-  <Card key="note" gap="xs" isFlexible style={{ justifyContent: 'center' }}>
-    <CalendarCheckIcon color={colors.text} />
-    <Text variant="section">This week’s pick</Text>
-    <Text color="textSecondary">One cut worth a try. A new one arrives every week.</Text>
-  </Card>
-);
+function WeeklyNote(): ReactNode {
+  return (
+    <Card gap="xs" isFlexible style={styles.note}>
+      <CalendarCheckIcon color={colors.text} />
+      <Text variant="section">This week’s pick</Text>
+      <Text color="textSecondary">One cut worth a try. A new one arrives every week.</Text>
+    </Card>
+  );
+}
 
 interface CutBrowserProps {
   faceShape: FaceShape;
   colorId: string | null;
-  selectedCut: HairCut | undefined;
+  selectedCutId: string | null;
   isDisabled: boolean;
-  /** Receives undefined when the selected cut is tapped again. */
-  onChange: (cut: HairCut | undefined) => void;
+  /** Receives null when the selected cut is tapped again. */
+  onChange: (cutId: string | null) => void;
 }
 
 export function CutBrowser({
   faceShape,
   colorId,
-  selectedCut,
+  selectedCutId,
   isDisabled,
   onChange,
 }: CutBrowserProps): ReactNode {
@@ -65,7 +67,7 @@ export function CutBrowser({
   }
 
   function renderCut(cut: HairCut): ReactElement {
-    const isSelected = cut.id === selectedCut?.id;
+    const isSelected = cut.id === selectedCutId;
     return (
       <PhotoCard
         key={cut.id}
@@ -79,7 +81,7 @@ export function CutBrowser({
         aspectRatio={4 / 5}
         isSelected={isSelected}
         isDisabled={isDisabled}
-        onPress={() => onChange(isSelected ? undefined : cut)}
+        onPress={() => onChange(isSelected ? null : cut.id)}
       >
         <CutPicture cutId={cut.id} colorId={colorId} />
       </PhotoCard>
@@ -95,7 +97,7 @@ export function CutBrowser({
         onChange={list => setFilter({ ...filter, list })}
       />
       {!isWeeklyList && <CutFilters filter={filter} onChange={setFilter} />}
-      <Grid>{isWeeklyList ? [...cards, WEEKLY_NOTE] : cards}</Grid>
+      <Grid>{isWeeklyList ? [...cards, <WeeklyNote key="note" />] : cards}</Grid>
       {cards.length === 0 && (
         <Notice
           icon={ScissorsIcon}
@@ -112,3 +114,5 @@ export function CutBrowser({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ note: { justifyContent: 'center' } });

@@ -21,6 +21,7 @@ import { colors, spacing } from '../../config/theme';
 import { COMPARE_COUNT_RANGE } from '../../domain/history';
 import { useRemainingCount } from '../../hooks/useAllowanceQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHasRoomForColumns } from '../../hooks/useHasRoomForColumns';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLatestAnalysisId, selectResults } from '../../store/selectors';
 import { ResultGrid } from './ResultGrid';
@@ -31,7 +32,7 @@ const FEATURES = [
     kind: 'tryOn',
     routeName: 'TryOn',
     title: 'See It On You',
-    description: 'Wear a piece before you buy it.',
+    description: 'Try clothes on your photo before you buy.',
     Illustration: TryOnIllustration,
   },
   {
@@ -58,6 +59,7 @@ function FeatureCard({
   Illustration,
 }: (typeof FEATURES)[number]): ReactNode {
   const navigation = useAppNavigation();
+  const hasRoomForColumns = useHasRoomForColumns();
   const remainingCount = useRemainingCount(kind);
   const remainingText = remainingCount === null ? null : `${remainingCount} left this week`;
   return (
@@ -67,9 +69,11 @@ function FeatureCard({
       onPress={() => navigation.navigate(routeName)}
     >
       <Card style={styles.feature}>
-        <View style={styles.illustration}>
-          <Illustration />
-        </View>
+        {hasRoomForColumns && (
+          <View style={styles.illustration}>
+            <Illustration />
+          </View>
+        )}
         <Stack gap="xxs" isFlexible>
           <Text variant="section">{title}</Text>
           <Text color="textSecondary">{description}</Text>

@@ -13,6 +13,7 @@ import { ProfilePhotoIllustration } from '../../components/illustrations/illustr
 import { TextField } from '../../components/TextField';
 import { useGenerateMutation } from '../../hooks/useGenerateMutation';
 import { useJob } from '../../hooks/useJob';
+import { LocationPicker } from './LocationPicker';
 
 export function ProfilePhotosScreen(): ReactNode {
   const job = useJob('profile');
@@ -53,25 +54,20 @@ export function ProfilePhotosScreen(): ReactNode {
           }),
       }}
     >
-      <HorizontalList key={suggestions?.join()}>
-        {suggestions
-          ? suggestions.map(suggestion => (
-              <Chip
-                key={suggestion}
-                label={suggestion}
-                isSelected={false}
-                onPress={() => changeDescription(suggestion)}
-              />
-            ))
-          : SCENE_LOCATION_LABELS.map(label => (
-              <Chip
-                key={label}
-                label={label}
-                isSelected={label === chosenLocation}
-                onPress={() => chooseLocation(label)}
-              />
-            ))}
-      </HorizontalList>
+      {suggestions ? (
+        <HorizontalList>
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={false}
+              onPress={() => changeDescription(suggestion)}
+            />
+          ))}
+        </HorizontalList>
+      ) : (
+        <LocationPicker selectedLocation={chosenLocation} onSelect={chooseLocation} />
+      )}
       <TextField
         label="Or describe a scene"
         placeholder="A rooftop at sunset in autumn"

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { GenerationKind } from '../../../contract/generate';
@@ -12,9 +13,10 @@ import { spacing } from '../../config/theme';
 import type { GeneratedResult } from '../../domain/entities';
 import { useRemainingCount } from '../../hooks/useAllowanceQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectResult } from '../../store/selectors';
+import { hairSelectionChanged } from '../../store/sessionSlice';
 import { AppliedList } from './AppliedList';
 import { CompareView } from './CompareView';
 import { ExportButtons } from './ExportButtons';
@@ -37,6 +39,7 @@ const SOURCE_ROUTE_NAMES = {
 function Result({ result, isNew }: { result: GeneratedResult; isNew: boolean }): ReactNode {
   const { id, kind, appliedItems } = result;
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const remainingCount = useRemainingCount(kind);
   const [isCircular, setIsCircular] = useState(false);
   const [photoSize, handleLayout] = useFittedSize(
@@ -45,8 +48,12 @@ function Result({ result, isNew }: { result: GeneratedResult; isNew: boolean }):
   );
 
   function openSourceScreen(): void {
-    if (kind === 'hair') navigation.popTo('Tabs', { screen: 'Hair' });
-    else navigation.popTo(SOURCE_ROUTE_NAMES[kind], undefined, { merge: true });
+    if (result.kind === 'hair') {
+      dispatch(hairSelectionChanged(pick(result.params, ['cutId', 'colorId'])));
+      navigation.popTo('Tabs', { screen: 'Hair' });
+    } else {
+      navigation.popTo(SOURCE_ROUTE_NAMES[result.kind], undefined, { merge: true });
+    }
   }
 
   return (

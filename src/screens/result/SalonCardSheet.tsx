@@ -27,10 +27,10 @@ function Detail({ label, value }: { label: string; value: string }): ReactNode {
 
 export function SalonCardSheet({ cut, color }: SalonCard): ReactNode {
   const [isExpanded, setIsExpanded] = useState(true);
-  const bottomInset = useBottomInset();
+  const bottomPadding = { paddingBottom: useBottomInset() };
   const ToggleIcon = isExpanded ? ChevronDownIcon : ChevronUpIcon;
   return (
-    <View style={[styles.sheet, { paddingBottom: bottomInset }]}>
+    <View style={[styles.sheet, !isExpanded && bottomPadding]}>
       <Touchable
         label="Salon card"
         aria-expanded={isExpanded}
@@ -43,7 +43,7 @@ export function SalonCardSheet({ cut, color }: SalonCard): ReactNode {
         />
       </Touchable>
       {isExpanded && (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
           {cut && (
             <Stack gap="xs">
               <Text variant="section" role="heading">
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
-  label: { flex: 1 },
-  value: { flex: 2 },
+  label: { flex: 2 },
+  value: { flex: 3 },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { HORIZONTAL_LIST_PROPS } from '../../components/HorizontalList';
-import { ImagePlusIcon } from '../../components/icons';
+import { CameraIcon, ImagePlusIcon } from '../../components/icons';
+import { PictureTile } from '../../components/PictureTile';
+import { Row } from '../../components/Stack';
 import { StoredImage } from '../../components/StoredImage';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors } from '../../config/theme';
 import type { GarmentOption } from './useGarmentOptions';
 
 interface GarmentPickerProps {
@@ -13,7 +14,8 @@ interface GarmentPickerProps {
   selectedOption: GarmentOption | undefined;
   isImporting: boolean;
   onSelect: (path: string) => void;
-  onImport: () => void;
+  onOpenCamera: () => void;
+  onOpenLibrary: () => void;
 }
 
 export function GarmentPicker({
@@ -21,7 +23,8 @@ export function GarmentPicker({
   selectedOption,
   isImporting,
   onSelect,
-  onImport,
+  onOpenCamera,
+  onOpenLibrary,
 }: GarmentPickerProps): ReactNode {
   return (
     <FlatList
@@ -29,42 +32,34 @@ export function GarmentPicker({
       data={options}
       keyExtractor={option => option.path}
       ListHeaderComponent={
-        <Touchable
-          label="Choose clothing from library"
-          disabled={isImporting}
-          onPress={onImport}
-          style={[styles.tile, styles.importTile]}
-        >
-          {isImporting ? (
-            <ActivityIndicator color={colors.text} />
-          ) : (
-            <ImagePlusIcon color={colors.text} />
-          )}
-          <Text variant="tab">Library</Text>
-        </Touchable>
+        <Row gap="xs">
+          <PictureTile label="Photograph clothing" onPress={onOpenCamera}>
+            <CameraIcon color={colors.text} />
+            <Text variant="tab">Camera</Text>
+          </PictureTile>
+          <PictureTile
+            label="Choose clothing from library"
+            isDisabled={isImporting}
+            onPress={onOpenLibrary}
+          >
+            {isImporting ? (
+              <ActivityIndicator color={colors.text} />
+            ) : (
+              <ImagePlusIcon color={colors.text} />
+            )}
+            <Text variant="tab">Library</Text>
+          </PictureTile>
+        </Row>
       }
       renderItem={({ item }) => (
-        <Touchable
+        <PictureTile
           label={item.title}
-          aria-selected={item === selectedOption}
+          isSelected={item === selectedOption}
           onPress={() => onSelect(item.path)}
-          style={[styles.tile, item === selectedOption && styles.selectedTile]}
         >
-          <StoredImage path={item.thumbnailPath} style={styles.photo} />
-        </Touchable>
+          <StoredImage path={item.thumbnailPath} style={StyleSheet.absoluteFill} />
+        </PictureTile>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { width: 68, height: 84, borderRadius: radii.card },
-  importTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    backgroundColor: colors.chip,
-  },
-  selectedTile: { padding: 2, borderWidth: 3, borderColor: colors.text },
-  photo: { flex: 1, borderRadius: radii.thumbnail, backgroundColor: colors.placeholder },
-});

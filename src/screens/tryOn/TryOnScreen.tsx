@@ -7,17 +7,19 @@ import { Text } from '../../components/Text';
 import { useGenerateMutation } from '../../hooks/useGenerateMutation';
 import { useJob } from '../../hooks/useJob';
 import { useServices } from '../../hooks/useServices';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppStore } from '../../hooks/useStore';
+import { useWaitUntilFocused } from '../../hooks/useWaitUntilFocused';
 import type { ScreenProps } from '../../navigation/routes';
 import { SINGLETON_ID } from '../../store/persistence/collections';
 import { importUpload } from '../../store/photoThunks';
 import { GarmentPicker } from './GarmentPicker';
 import { useGarmentOptions } from './useGarmentOptions';
 
-export function TryOnScreen({ route }: ScreenProps<'TryOn'>): ReactNode {
+export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>): ReactNode {
   const itemId = route.params?.itemId;
   const { photoPicker } = useServices();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const waitUntilFocused = useWaitUntilFocused();
   const job = useJob('tryOn');
   const generate = useGenerateMutation();
   const options = useGarmentOptions(itemId);
@@ -35,10 +37,18 @@ export function TryOnScreen({ route }: ScreenProps<'TryOn'>): ReactNode {
     async mutationFn() {
       const [uri] = await photoPicker.pickPhotos(1);
       if (uri) {
-        selectGarment((await dispatch(importUpload('garment', uri))).path);
+        selectGarment((await store.dispatch(importUpload('garment', uri))).path);
       }
     },
   });
+
+  async function photographGarment(): Promise<void> {
+    const previousPhoto = store.getState().session.uploads.garment;
+    navigation.navigate('Capture', { subject: 'garment', isForTryOn: true });
+    await waitUntilFocused();
+    const photo = store.getState().session.uploads.garment;
+    if (photo && photo !== previousPhoto) selectGarment(photo.path);
+  }
 
   function generateTryOn(): void {
     if (garment) {
@@ -68,14 +78,15 @@ export function TryOnScreen({ route }: ScreenProps<'TryOn'>): ReactNode {
       }}
     >
       <Text color="textSecondary" numberOfLines={2}>
-        {garment?.title ?? 'Pick from your closet, or a shop’s photo.'}
+        {garment?.title ?? 'Choose a piece to try on.'}
       </Text>
       <GarmentPicker
         options={options}
         selectedOption={garment}
         isImporting={importGarment.isPending}
         onSelect={selectGarment}
-        onImport={importGarment.mutate}
+        onOpenCamera={photographGarment}
+        onOpenLibrary={importGarment.mutate}
       />
     </GenerationLayout>
   );

@@ -11,10 +11,10 @@ export interface GarmentOption {
   params: { garmentId: string | null; category?: GarmentCategory };
 }
 
-/** Returns the photo from the library, then the closet item `firstItemId`, then the other items. */
+/** Returns this app run's garment photo, then the closet item `firstItemId`, then the other items. */
 export function useGarmentOptions(firstItemId: string | undefined): GarmentOption[] {
   const items = useAppSelector(selectClosetItems);
-  const libraryPath = useAppSelector(state => state.session.uploads.garment?.path);
+  const uploadPath = useAppSelector(state => state.session.uploads.garment?.path);
   const closetOptions = partition(items.filter(canTryOn), item => item.id === firstItemId)
     .flat()
     .map(item => ({
@@ -26,14 +26,14 @@ export function useGarmentOptions(firstItemId: string | undefined): GarmentOptio
         ...(item.isCategoryCorrected && item.category && { category: item.category }),
       },
     }));
-  if (!libraryPath) {
+  if (!uploadPath) {
     return closetOptions;
   }
   return [
     {
-      path: libraryPath,
-      thumbnailPath: libraryPath,
-      title: 'Piece from your library',
+      path: uploadPath,
+      thumbnailPath: uploadPath,
+      title: 'Piece from your photo',
       params: { garmentId: null },
     },
     ...closetOptions,

@@ -1,5 +1,5 @@
 import { getFramingHint } from '../../../src/domain/faceFraming';
-import { filterCuts, formatHairLength } from '../../../src/domain/hairCuts';
+import { filterCuts, formatHairLength, suggestCuts } from '../../../src/domain/hairCuts';
 import { FRONTAL_FACE } from '../../fakes/createFakeServices';
 import { CATALOG } from '../../fakes/responses';
 
@@ -19,6 +19,16 @@ test.each([
     ...changes,
   };
   expect(filterCuts(CATALOG.cuts, 'oval', filter).map(cut => cut.name)).toEqual(expectedNames);
+});
+
+test('suggestCuts alternates salon and barber cuts', () => {
+  const cuts = CATALOG.cuts.map(cut => ({ ...cut, shapes: ['oval'] }));
+  expect(suggestCuts(cuts, 'oval').map(cut => cut.isBarberCut)).toEqual([
+    false,
+    true,
+    false,
+    false,
+  ]);
 });
 
 test.each([

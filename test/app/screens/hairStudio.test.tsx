@@ -119,6 +119,12 @@ describe('Hair Studio', () => {
   });
 });
 
+test('Try another selects the cut and color of a saved result', async () => {
+  await launchAsSubscriber({ results: [createResult()] });
+  await pressControls('History', /^French Bob/, /^Try another/);
+  expect(screen.getByText('French Bob · Copper')).toBeVisible();
+});
+
 test('an exhausted allowance shows when it refills, in local time', async () => {
   await launchApp({
     data: { analyses: [createAnalysis()] },

@@ -26,6 +26,14 @@ test('Best Look sends the stored advice with the options and lists what was appl
   expect(screen.getByText('A sheer tint, pressed in')).toBeVisible();
 });
 
+test('Best Look sends a changed intensity instead of retrying the failed one', async () => {
+  const { api } = await launchAsSubscriber();
+  api.generateImage.mockRejectedValueOnce(new ProblemError('internal_error'));
+  await pressControls('See your best look', 'Add a selfie', 'Take photo', /^Generate/);
+  await pressControls('Evening', /^Generate/);
+  expect(api.generateImage.mock.lastCall[0].params.makeupIntensity).toBe('evening');
+});
+
 describe('Profile Photos', () => {
   const FIELD_LABEL = 'Or describe a scene';
   let api;
@@ -100,6 +108,13 @@ describe('See It On You', () => {
       garmentPhoto: 'library.jpg at 1280 px',
     });
     expect(screen.getByText('Previews style, not fit.')).toBeVisible();
+  });
+
+  test('a garment from the camera is tried on without joining the closet', async () => {
+    const services = await openTryOn({ bodyPhoto: BODY_PHOTO });
+    await pressControls('Photograph clothing', 'Take photo', 'Generate');
+    expect(services.api.generateImage.mock.lastCall[0].garmentPhoto).toBe('camera.jpg at 1280 px');
+    expect(getStoredIds(services, 'closetItems')).toEqual([]);
   });
 
   test('shoes are not offered', async () => {

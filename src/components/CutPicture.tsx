@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getCutPicture } from '../../assets/cuts/getCutPicture';
-import { ScissorsIcon } from '../../components/icons';
-import { CARD_IMAGE_PROPS } from '../../components/PhotoCard';
-import { colors } from '../../config/theme';
+import { getCutPicture } from '../assets/cuts/getCutPicture';
+import { ScissorsIcon } from './icons';
+import { CARD_IMAGE_PROPS } from './PhotoCard';
+import { colors } from '../config/theme';
 
 /** Fills its parent with a cut on the mannequin, or with an icon for a cut newer than this app. */
 export function CutPicture({
