@@ -26,6 +26,8 @@ const MIN_EXPOSURE = 0.12;
 /** The range of the sclera's linear red-to-blue ratio under neutral light. */
 const NEUTRAL_SCLERA_RATIOS = [1, 1.6];
 const CAST_EXPONENT = 0.35;
+/** Lowered lids show skin instead of sclera, which reads as a strong warm cast. */
+const MAX_CAST = 1.18;
 const MAX_GRAIN_LEVELS = 4;
 
 export interface PhotoLighting {
@@ -53,7 +55,7 @@ function estimateLightColor({ image, face }: Subject): Rgb {
   const exposure = clamp((clamp(scleraExposure, 0, 1.4) + highlightExposure) / 2, MIN_EXPOSURE, 1);
   const scleraRatio = (sclera[0] + 0.002) / (sclera[2] + 0.002);
   const cast = (scleraRatio / clamp(scleraRatio, ...NEUTRAL_SCLERA_RATIOS)) ** CAST_EXPONENT;
-  return computeRgb(channel => exposure * cast ** (1 - channel));
+  return computeRgb(channel => exposure * clamp(cast, 1 / MAX_CAST, MAX_CAST) ** (1 - channel));
 }
 
 function estimateSideBalance({ image, face }: Subject, skinIndices: number[]): number {

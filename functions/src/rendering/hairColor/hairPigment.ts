@@ -87,7 +87,7 @@ export function measureHairColor(subject: Subject): Rgb {
   const fullness = colors.length === 0 ? 0 : measureFullness(subject);
   const [browBased, hairBased] = [
     estimateColorFromBrows(subject),
-    getTrimmedMeanColor(colors, 0.2, 0.62),
+    getTrimmedMeanColor(colors, 0.27, 0.68),
   ];
   const color = removeCoolCast(
     computeRgb(channel => browBased[channel] ** (1 - fullness) * hairBased[channel] ** fullness),

@@ -7,8 +7,9 @@ import { runInWorker, runOnThisThread } from '../../worker/runInWorker';
 import type { HairEditInput } from '../HairEditInput';
 import { reduceSubject } from '../subject';
 import { compositeHair } from './compositeHair';
+import { createOccluder } from './createOccluder';
 import { fitHead } from './fitHead';
-import { createLayout, createOccluder } from './plate/layout';
+import { createLayout } from './plate/layout';
 import { removeHair } from './plate/removeHair';
 import { renderScalpDensity } from './renderScalpDensity';
 
@@ -23,7 +24,7 @@ export async function renderHaircut(
   const reducedHead = fitHead(reduced);
   const head = { ...reducedHead, frame };
   const layout = createLayout(reduced, reducedHead, keepsEars);
-  const occluder = createOccluder(layout, subject);
+  const occluder = createOccluder(reduced, reducedHead, layout, image);
   const noise = createWhiteNoise(image, seed);
 
   const [hair, { plate, scalpDensity }] = await Promise.all([

@@ -4,7 +4,7 @@ import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import type { Vector3 } from '../../../imaging/vector';
 import { getScalpPosition, type Head, SKULL_CENTER_CM } from '../head';
 import { getPartingSide } from './parting';
-import type { LockVariation, Path } from './path';
+import { getHeightScale, type LockVariation, type Path } from './path';
 
 const SEGMENT_COUNT = 14;
 const MAX_END_X = 0.88;
@@ -101,9 +101,7 @@ export function traceBangs(
   );
   const startAngleRad = Math.atan2(root[1], root[2]);
   const layerHeightCm =
-    groom.volumeCm *
-    lerp(0.45, 0.95, smoothstep(0.75, 0.3, root[2])) *
-    (1 + 0.12 * variation.height);
+    groom.volumeCm * lerp(0.45, 0.95, smoothstep(0.75, 0.3, root[2])) * getHeightScale(variation);
   return range(SEGMENT_COUNT + 1).map(index => {
     const progress = index / SEGMENT_COUNT;
     const x = lerp(

@@ -6,7 +6,7 @@ import { getScalpPosition, type Head } from '../head';
 import { getClippedDensity, getClippedLengthCm, getTopWeight } from './clipping';
 import { CROWN_ARC_CM, traceDrapedPath } from './draped';
 import { getPartingDensity, getPartingSide } from './parting';
-import type { LockVariation, Path, PathGenerator } from './path';
+import { getHeightScale, type LockVariation, type Path, type PathGenerator } from './path';
 
 const CROWN_WHORL: Vector3 = [0.1, 0.8, -0.6];
 const WHORL_WEIGHT = 0.45;
@@ -16,7 +16,17 @@ const SEGMENT_COUNT = 12;
 const SIDE_LIFT = 0.24;
 /** The fraction of its height that the end of long hair loses under its own weight. */
 const TIP_SETTLING = 0.7;
-const BROW_CLEARANCE_CM = 0.5;
+const DOWNHILL_SETTLING = 0.6;
+const SAGGING_LENGTH_RANGE_CM = [3, 9] as const;
+const CORNER_FLATTENING = 0.6;
+const LENGTH_SCALE_RANGE = [0.8, 1.1] as const;
+const RISE_GAIN = 1.5;
+const MAX_RISE_RATE = 0.3;
+const MAX_RISE_SLOPE = 0.93;
+/** How much hair keeps the flow of its root after it leaves the top of the head. */
+const ROOT_FLOW_WEIGHT = 0.4;
+const MIN_FOREHEAD_Z = 0.55;
+const BROW_CLEARANCE_RANGE_CM = [0.5, 1.5] as const;
 
 function getCombSide(head: Head, { partingCm }: CombedGroom, root: Vector3): number {
   return partingCm === undefined ? 1 : getPartingSide(head, partingCm, root);
@@ -49,64 +59,75 @@ function getFlow(
   return flow;
 }
 
+/** Returns the greatest height of the hair from `root`: low on the sides, highest at the front center. */
+function getPeakHeightCm(
+  { volumeCm, frontLiftCm = 0, sideLengthCm }: CombedGroom,
+  root: Vector3,
+  lengthCm: number,
+): number {
+  const frontCenterWeight =
+    smoothstep(-0.1, 0.6, root[2]) * smoothstep(0.9, 0.3, Math.abs(root[0]));
+  const topHeightCm = volumeCm + frontLiftCm * frontCenterWeight;
+  const sideHeightCm = SIDE_LIFT * Math.min(lengthCm, sideLengthCm);
+  return lerp(
+    sideHeightCm,
+    topHeightCm,
+    getTopWeight(root) * (1 - CORNER_FLATTENING * root[0] ** 2),
+  );
+}
+
+/** Returns the fraction of its peak height that hair keeps as it flows downhill and nears its tip. */
+function getSettling(
+  root: Vector3,
+  direction: Vector3,
+  progress: number,
+  lengthCm: number,
+): number {
+  const descent = smoothstep(0, 0.45, Math.min(root[1], 0.85) - direction[1]) * getTopWeight(root);
+  const tipWeight =
+    smoothstep(0.55, 1, progress) * smoothstep(...SAGGING_LENGTH_RANGE_CM, lengthCm);
+  return (1 - DOWNHILL_SETTLING * descent) * (1 - TIP_SETTLING * tipWeight);
+}
+
+function isOverEyes(
+  head: Head,
+  direction: Vector3,
+  point: Vector3,
+  variation: LockVariation,
+): boolean {
+  return (
+    direction[2] > MIN_FOREHEAD_Z &&
+    point[1] < head.browHeightCm + lerp(...BROW_CLEARANCE_RANGE_CM, variation.length)
+  );
+}
+
+/** Integrates the flow field. Each step spends part of its length on rising, and the rest along the scalp. */
 function traceCombedPath(
   head: Head,
   groom: CombedGroom,
   root: Vector3,
   variation: LockVariation,
 ): Path {
-  const lengthCm = getClippedLengthCm(head, groom, root) * lerp(0.8, 1.1, variation.length);
-  const topHeightCm =
-    groom.volumeCm +
-    (groom.frontLiftCm ?? 0) *
-      smoothstep(-0.1, 0.6, root[2]) *
-      smoothstep(0.9, 0.3, Math.abs(root[0]));
-  const peakHeightCm =
-    lerp(
-      SIDE_LIFT * Math.min(lengthCm, groom.sideLengthCm),
-      topHeightCm,
-      getTopWeight(root) * (1 - 0.6 * root[0] ** 2),
-    ) * Math.exp(0.11 * variation.height);
+  const lengthCm =
+    getClippedLengthCm(head, groom, root) * lerp(...LENGTH_SCALE_RANGE, variation.length);
+  const peakHeightCm = getPeakHeightCm(groom, root, lengthCm) * getHeightScale(variation);
   const side = getCombSide(head, groom, root);
   const stepCm = lengthCm / SEGMENT_COUNT;
+  const riseRate = Math.min(MAX_RISE_RATE, 1 - Math.exp((-RISE_GAIN * stepCm) / peakHeightCm));
+  const maxRiseCm = MAX_RISE_SLOPE * stepCm;
   const direction: Vector3 = [...root];
   const path = [getScalpPosition(head, root)];
   for (let index = 1, heightCm = 0; index <= SEGMENT_COUNT; index++) {
-    // Hair from the top settles as it flows down onto the forehead or the sides.
-    const settling = lerp(
-      1,
-      0.4,
-      smoothstep(0, 0.45, Math.min(root[1], 0.85) - direction[1]) * getTopWeight(root),
-    );
-    const tipSettling =
-      1 - TIP_SETTLING * smoothstep(0.55, 1, index / SEGMENT_COUNT) * smoothstep(3, 9, lengthCm);
-    const riseCm = clamp(
-      (peakHeightCm * settling * tipSettling - heightCm) *
-        (1 - Math.exp((-1.5 * stepCm) / Math.max(peakHeightCm, 0.35 * lengthCm))),
-      -0.9 * stepCm,
-      0.95 * stepCm,
-    );
+    const targetHeightCm =
+      peakHeightCm * getSettling(root, direction, index / SEGMENT_COUNT, lengthCm);
+    const riseCm = clamp((targetHeightCm - heightCm) * riseRate, -maxRiseCm, maxRiseCm);
     heightCm += riseCm;
-    const flow = getFlow(
-      groom,
-      direction,
-      side,
-      lerp(getTopWeight(direction), getTopWeight(root), 0.4),
-      variation.strayCm,
-    );
-    vec3.normalize(
-      direction,
-      vec3.scaleAndAdd(
-        direction,
-        direction,
-        flow,
-        Math.sqrt(stepCm ** 2 - riseCm ** 2) / head.skullRadiiCm[1],
-      ),
-    );
+    const topWeight = lerp(getTopWeight(direction), getTopWeight(root), ROOT_FLOW_WEIGHT);
+    const flow = getFlow(groom, direction, side, topWeight, variation.strayCm);
+    const advanceRad = Math.sqrt(stepCm ** 2 - riseCm ** 2) / head.skullRadiiCm[1];
+    vec3.normalize(direction, vec3.scaleAndAdd(direction, direction, flow, advanceRad));
     const point = getScalpPosition(head, direction, heightCm);
-    const isOverEyes =
-      direction[2] > 0.55 && point[1] < head.browHeightCm + BROW_CLEARANCE_CM + variation.length;
-    if (isOverEyes && index > 1) break;
+    if (index > 1 && isOverEyes(head, direction, point, variation)) break;
     path.push(point);
   }
   return path;

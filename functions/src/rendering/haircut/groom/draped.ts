@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 import type { DrapedGroom } from '../../../catalog/Cut';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
@@ -12,7 +13,7 @@ import {
 } from '../head';
 import { isBangsRoot, traceBangs } from './bangs';
 import { getPartingDensity, getPartingSide } from './parting';
-import type { LockVariation, Path, PathGenerator } from './path';
+import { getHeightScale, type LockVariation, type Path, type PathGenerator } from './path';
 
 /** The length of hair between the parting and the widest level of the skull. */
 export const CROWN_ARC_CM = 14.5;
@@ -24,9 +25,21 @@ const FRONT_HAIRLINE_POLAR_RAD = 0.8;
 /** The distance over which hair rises to its layer. Crown hair rises sooner and hides the parting's groove. */
 const ROOT_RISE_CM = { front: 3.4, crown: 1.6 };
 const DEFAULT_FLARE_CM = 0.7;
-const NECK_TUCK_CM = 2.2;
+const FLARE_LENGTH_CM = 18;
+/** Hair moves in toward the neck between these distances along its fall. */
+const NECK_RANGE_CM = [4, 17] as const;
+const NECK_TUCK_CM = { inner: 2.2, outer: 0.55 };
+const CHEEK_LENGTH_CM = 13;
+const MIN_CHEEK_SUPPORT = 0.3;
+const FULL_SUPPORT_TILT_RAD = 0.125;
 const SHOULDER_CLEARANCE_CM = { front: 3, back: 5 };
 const END_BEND_LENGTH_CM = 6.5;
+const END_BEND_EXPONENT = 2.5;
+/** The share of the end bend, and of the volume, that the innermost layer takes. */
+const INNER_END_BEND = 0.3;
+const INNER_VOLUME = 0.2;
+/** `frontExtraCm` builds up between these azimuths, from behind the ear to the face. */
+const FRONT_RANGE_RAD = [1.9, 0.8] as const;
 const MIN_FALL_CM = 1.5;
 
 /** Hair from higher roots lies on top of hair from lower roots: 0 is innermost, 1 outermost. */
@@ -42,6 +55,7 @@ function getFallAzimuthRad(head: Head, root: Vector3, heightCm: number): number 
     (Math.acos(root[2]) - FRONT_HAIRLINE_POLAR_RAD) / (Math.PI - FRONT_HAIRLINE_POLAR_RAD),
   );
   const combedAzimuthRad = lerp(minAzimuthRad, Math.PI, depthFraction ** 1.25);
+  // Hair from low on the sides, or from behind the crown, is not combed back but falls straight.
   const straightFall = Math.max(smoothstep(0.6, 0.1, root[1]), smoothstep(0.12, -0.3, root[2]));
   return Math.max(
     minAzimuthRad,
@@ -86,6 +100,24 @@ function getShoulderSide(head: Head, groom: DrapedGroom, root: Vector3): number 
   );
 }
 
+/** Returns how far hanging hair has moved outward at `distanceCm` along a fall of `lengthCm`. */
+function getOutwardShiftCm(
+  { flareCm = DEFAULT_FLARE_CM, endBendCm = 0 }: DrapedGroom,
+  layer: number,
+  distanceCm: number,
+  lengthCm: number,
+): number {
+  const flareProgress = Math.sin((Math.PI / 2) * clamp(distanceCm / FLARE_LENGTH_CM));
+  const tuckCm =
+    lerp(NECK_TUCK_CM.inner, NECK_TUCK_CM.outer, layer) * smoothstep(...NECK_RANGE_CM, distanceCm);
+  const bendLengthCm = Math.min(lengthCm, END_BEND_LENGTH_CM);
+  const bendProgress = clamp(1 - (lengthCm - distanceCm) / bendLengthCm) ** END_BEND_EXPONENT;
+  const bendCm =
+    endBendCm * lerp(INNER_END_BEND, 1, layer) * bendProgress * (bendLengthCm / END_BEND_LENGTH_CM);
+  return flareCm * layer * flareProgress - tuckCm - bendCm;
+}
+
+/** Traces the hair from `start`, where it leaves the skull, down along gravity. */
 function traceFall(
   head: Head,
   groom: DrapedGroom,
@@ -93,42 +125,34 @@ function traceFall(
   start: Vector3,
   lengthCm: number,
 ): Path {
-  const layer = getLayer(root);
-  const { flareCm = DEFAULT_FLARE_CM, endBendCm = 0 } = groom;
-  const [up, toCamera] = [getViewAxis(head.frame, 1), getViewAxis(head.frame, 2)];
+  const up = getViewAxis(head.frame, 1);
+  const toCamera = getViewAxis(head.frame, 2);
   const outward = createDirection(Math.atan2(start[0], start[2] - SKULL_CENTER_CM[2]), 0);
-  const shoulderSide = getShoulderSide(head, groom, root);
+  const clearanceCm =
+    getShoulderSide(head, groom, root) > 0
+      ? SHOULDER_CLEARANCE_CM.front
+      : -SHOULDER_CLEARANCE_CM.back;
   // On the raised side of a tilted head, hair lies along the cheek before it hangs free.
-  const cheekSupport = clamp(8 * up[0] * Math.sign(start[0]));
+  const cheekSupport = lerp(
+    MIN_CHEEK_SUPPORT,
+    1,
+    clamp((up[0] * Math.sign(start[0])) / FULL_SUPPORT_TILT_RAD),
+  );
   const stepCount = Math.ceil(lengthCm / FALL_STEP_CM);
-  const path: Path = [];
-  for (let step = 1; step <= stepCount; step++) {
+  return range(1, stepCount + 1).map(step => {
     const distanceCm = (lengthCm * step) / stepCount;
-    const tuckCm = NECK_TUCK_CM * (1 - 0.75 * layer) * smoothstep(4, 16, distanceCm);
-    const bendCm =
-      endBendCm *
-      clamp(1 - (lengthCm - distanceCm) / Math.min(lengthCm, END_BEND_LENGTH_CM)) ** 2.5 *
-      clamp(lengthCm / END_BEND_LENGTH_CM);
     const point = movePoint(start, up, -distanceCm);
-    point[0] += up[0] * lerp(0.3, 1, cheekSupport) * 13 * Math.tanh(distanceCm / 13);
-    vec3.scaleAndAdd(
-      point,
-      point,
-      outward,
-      flareCm * layer * smoothstep(-4, 18, distanceCm) * clamp(distanceCm / 3) -
-        tuckCm -
-        bendCm * lerp(0.3, 1, layer),
-    );
+    point[0] += up[0] * cheekSupport * CHEEK_LENGTH_CM * Math.tanh(distanceCm / CHEEK_LENGTH_CM);
+    const shiftCm = getOutwardShiftCm(groom, getLayer(root), distanceCm, lengthCm);
+    vec3.scaleAndAdd(point, point, outward, shiftCm);
     vec3.scaleAndAdd(
       point,
       point,
       toCamera,
-      (shoulderSide > 0 ? SHOULDER_CLEARANCE_CM.front : -SHOULDER_CLEARANCE_CM.back) *
-        smoothstep(3, 20, distanceCm),
+      clearanceCm * smoothstep(...NECK_RANGE_CM, distanceCm),
     );
-    path.push(point);
-  }
-  return path;
+    return point;
+  });
 }
 
 export function traceDrapedPath(
@@ -139,14 +163,14 @@ export function traceDrapedPath(
 ): Path {
   const { lengthCm, volumeCm, partingCm, layeringCm = 0, frontExtraCm = 0 } = groom;
   const layer = getLayer(root);
-  const heightCm = volumeCm * lerp(0.2, 1, layer ** 1.5) * Math.exp(0.11 * variation.height);
+  const heightCm = volumeCm * lerp(INNER_VOLUME, 1, layer ** 1.5) * getHeightScale(variation);
   const azimuthRad = getFallAzimuthRad(head, root, heightCm);
   const arc = traceArc(head, root, getPartingSide(head, partingCm, root) * azimuthRad, heightCm);
   const fallStart = arc[arc.length - 1];
   const cutLineCm =
     lengthCm -
     CROWN_ARC_CM +
-    frontExtraCm * smoothstep(1.9, 0.8, azimuthRad) -
+    frontExtraCm * smoothstep(...FRONT_RANGE_RAD, azimuthRad) -
     layeringCm * layer * variation.length;
   const fallLengthCm = Math.max(MIN_FALL_CM, cutLineCm - (SKULL_CENTER_CM[1] - fallStart[1]));
   const path = [...arc, ...traceFall(head, groom, root, fallStart, fallLengthCm)];

@@ -1,6 +1,8 @@
 import { vec3 } from 'gl-matrix';
 import { createVector, type Vector3 } from '../../../imaging/vector';
 
+const HEIGHT_SIGMA = 0.11;
+
 /** A polyline from root to tip, in head space. */
 export type Path = Vector3[];
 
@@ -12,6 +14,10 @@ export interface LockVariation {
   height: number;
   /** An offset whose scale is the texture's `disorderCm`. */
   strayCm: Vector3;
+}
+
+export function getHeightScale({ height }: LockVariation): number {
+  return Math.exp(HEIGHT_SIGMA * height);
 }
 
 /** The shape of one cut on one head. */

@@ -1,25 +1,22 @@
-import { median, quantile } from 'simple-statistics';
 import { blurPlane } from '../../../imaging/blur';
-import { getDistance } from '../../../imaging/geometry';
 import { computePlane, type Plane } from '../../../imaging/image';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { smoothstepPlane } from '../../../imaging/planeArithmetic';
 import { fillPushPull } from '../../../imaging/pushPull';
-import { LANDMARK } from '../../../vision/faceLandmarks';
-import { projectToImage } from '../../../vision/headFrame';
+import type { PartMasks } from '../../../vision/partMasks';
 import type { Subject } from '../../subject';
+import {
+  fitTorso,
+  getDepthBelowNeckCm,
+  getNeckCoverage,
+  getTorsoCoverage,
+  type Torso,
+} from './fitTorso';
 
-const NECK_TO_JAW_WIDTH = 0.82;
-/** The shoulder line passes its base height at this distance from the center of the neck. */
-const SHOULDER_START_CM = 6;
-const SHOULDER_SLOPE = 0.36;
-const SHOULDER_JOINT_CM = 17;
-const MAX_BASE_BELOW_JAW_CM = 5;
-const FITTED_SHOULDER_WIDTH_CM = 4;
-const TRAPEZIUS_RISE_CM = 1.3;
 const JAW_HEIGHT_CM = 3.5;
 /** Where hair hides the chest, doubt is resolved toward clothes. */
 const CHEST_CLOTHES_BIAS = 0.25;
+const CHEST_DEPTH_CM = 5;
 const OUTLINE_SIGMA_CM = 0.65;
 
 /** The body as it continues under the hair. */
@@ -29,104 +26,60 @@ export interface BodyShape {
   skinLabel: Plane;
 }
 
-function getShoulderDropCm(offsetCm: number): number {
-  return (
-    SHOULDER_SLOPE * (offsetCm - SHOULDER_START_CM) +
-    0.12 * Math.max(0, offsetCm - SHOULDER_JOINT_CM) ** 2
+/** The jaw counts as body, so that smoothing closes the notch between it and the neck. Earrings do not. */
+function getVisibleBody(
+  masks: PartMasks,
+  { neckTop, pixelsPerCm }: Torso,
+  index: number,
+  y: number,
+): number {
+  const face = y < neckTop.y - JAW_HEIGHT_CM * pixelsPerCm ? masks.faceSkin.data[index] : 0;
+  const earrings = y < neckTop.y + pixelsPerCm ? masks.accessories.data[index] : 0;
+  return smoothstep(
+    0.2,
+    0.8,
+    1 - masks.background.data[index] - masks.hair.data[index] - face - earrings,
   );
 }
 
-/** Returns the row of one shoulder's base, from the columns in which its outline is visible. */
-function fitShoulderBaseRow(
-  { masks, frame }: Subject,
-  neckX: number,
-  jawY: number,
-  side: number,
-): number {
-  const { width, height } = masks.hair;
-  const { pixelsPerCm } = frame;
-  const visibleRows: number[] = [];
-  const limitRows = [jawY + MAX_BASE_BELOW_JAW_CM * pixelsPerCm];
-  for (
-    let x = Math.round(neckX + side * (SHOULDER_START_CM + 1) * pixelsPerCm);
-    x >= 0 && x < width;
-    x += side
-  ) {
-    let y = Math.max(3, Math.round(jawY - 4 * pixelsPerCm));
-    while (
-      y < height &&
-      masks.clothes.data[y * width + x] + masks.bodySkin.data[y * width + x] < 0.5
-    )
-      y++;
-    if (y >= height) continue;
-    const baseRow = y - getShoulderDropCm(Math.abs(x - neckX) / pixelsPerCm) * pixelsPerCm;
-    (masks.background.data[(y - 3) * width + x] > 0.5 ? visibleRows : limitRows).push(baseRow);
-  }
-  // A shoulder under hair lies at least as high as the body that shows below that hair.
-  const limitRow = Math.max(jawY + pixelsPerCm, quantile(limitRows, 0.15));
-  if (visibleRows.length < pixelsPerCm) return Math.min(limitRow, limitRows[0]);
-  return Math.min(limitRow, median(visibleRows.slice(0, FITTED_SHOULDER_WIDTH_CM * pixelsPerCm)));
+function completeBodyMask(masks: PartMasks, torso: Torso, nearHair: Plane): Plane {
+  const mask = computePlane(nearHair, (index, x, y) => {
+    const hidden = nearHair.data[index] * smoothstep(0.95, 0.6, masks.background.data[index]);
+    return clamp(
+      getVisibleBody(masks, torso, index, y) +
+        (hidden > 0 ? hidden * getTorsoCoverage(torso, x, y) : 0),
+    );
+  });
+  const smoothed = smoothstepPlane(0.4, 0.6, blurPlane(mask, OUTLINE_SIGMA_CM * torso.pixelsPerCm));
+  return computePlane(mask, index =>
+    lerp(mask.data[index], smoothed.data[index], nearHair.data[index]),
+  );
+}
+
+/** Interpolates the label between the visible skin and clothes. The hidden part of the neck counts as skin. */
+function completeSkinLabel({ hair, clothes, bodySkin }: PartMasks, torso: Torso): Plane {
+  const known = computePlane(hair, (index, x, y) => {
+    const hiddenNeck =
+      getDepthBelowNeckCm(torso, x, y) < 0 ? getNeckCoverage(torso, x, y) * hair.data[index] : 0;
+    return clamp(clothes.data[index] + bodySkin.data[index] + hiddenNeck);
+  });
+  const knownLabel = computePlane(
+    hair,
+    index => 1 - clothes.data[index] / (known.data[index] + 1e-4),
+  );
+  const [label] = fillPushPull([knownLabel], known);
+  const biased = computePlane(hair, (index, x, y) => {
+    const hiddenChest =
+      hair.data[index] * smoothstep(0, CHEST_DEPTH_CM, getDepthBelowNeckCm(torso, x, y));
+    return label.data[index] - CHEST_CLOTHES_BIAS * hiddenChest;
+  });
+  return blurPlane(biased, OUTLINE_SIGMA_CM * torso.pixelsPerCm);
 }
 
 export function estimateBodyShape(subject: Subject, nearHair: Plane): BodyShape {
-  const { masks, face, frame } = subject;
-  const { pixelsPerCm } = frame;
-  const neck = projectToImage(frame, [0, -7.5, -2.5]);
-  const neckRadiusCm =
-    (NECK_TO_JAW_WIDTH *
-      getDistance(face.landmarks[LANDMARK.leftJaw], face.landmarks[LANDMARK.rightJaw])) /
-    2 /
-    pixelsPerCm;
-  const baseRows = [-1, 1].map(side => fitShoulderBaseRow(subject, neck.x, neck.y, side));
-  const getDepthBelowBaseCm = (x: number, y: number): number =>
-    (y - baseRows[x < neck.x ? 0 : 1]) / pixelsPerCm;
-  const getNeckCoverage = (x: number, y: number): number =>
-    y > frame.origin.y ? clamp(neckRadiusCm * pixelsPerCm - Math.abs(x - neck.x) + 0.5) : 0;
-
-  const mask = computePlane(nearHair, (index, x, y) => {
-    // The jaw counts as body, so that the smoothing below closes the notch between it and the neck.
-    const isAboveJaw = y < neck.y - JAW_HEIGHT_CM * pixelsPerCm;
-    const headPart =
-      (isAboveJaw ? masks.faceSkin.data[index] : 0) +
-      (y < neck.y + pixelsPerCm ? masks.accessories.data[index] : 0);
-    const visible = 1 - masks.background.data[index] - masks.hair.data[index] - headPart;
-    if (nearHair.data[index] === 0) return smoothstep(0.2, 0.8, visible);
-    const offsetCm = Math.abs(x - neck.x) / pixelsPerCm;
-    const outlineCm =
-      getShoulderDropCm(offsetCm) -
-      TRAPEZIUS_RISE_CM * Math.exp(Math.min(0, neckRadiusCm - offsetCm));
-    const prior = Math.max(
-      getNeckCoverage(x, y),
-      clamp((getDepthBelowBaseCm(x, y) - outlineCm) * pixelsPerCm + 0.5),
-    );
-    return clamp(
-      smoothstep(0.2, 0.8, visible) +
-        prior * nearHair.data[index] * smoothstep(0.95, 0.6, masks.background.data[index]),
-    );
-  });
-
-  const hiddenNeck = computePlane(mask, (index, x, y) =>
-    getDepthBelowBaseCm(x, y) < 0 ? getNeckCoverage(x, y) * masks.hair.data[index] : 0,
-  );
-  const known = computePlane(mask, index =>
-    clamp(masks.clothes.data[index] + masks.bodySkin.data[index] + hiddenNeck.data[index]),
-  );
-  const knownLabel = computePlane(
-    mask,
-    index => 1 - masks.clothes.data[index] / (known.data[index] + 1e-4),
-  );
-  const [label] = fillPushPull([knownLabel], known);
-  const biasedLabel = computePlane(
-    mask,
-    (index, x, y) =>
-      label.data[index] -
-      CHEST_CLOTHES_BIAS * masks.hair.data[index] * smoothstep(0, 5, getDepthBelowBaseCm(x, y)),
-  );
-  const smoothedMask = smoothstepPlane(0.4, 0.6, blurPlane(mask, OUTLINE_SIGMA_CM * pixelsPerCm));
+  const torso = fitTorso(subject);
   return {
-    bodyMask: computePlane(mask, index =>
-      lerp(mask.data[index], smoothedMask.data[index], nearHair.data[index]),
-    ),
-    skinLabel: blurPlane(biasedLabel, OUTLINE_SIGMA_CM * pixelsPerCm),
+    bodyMask: completeBodyMask(subject.masks, torso, nearHair),
+    skinLabel: completeSkinLabel(subject.masks, torso),
   };
 }
