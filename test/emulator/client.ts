@@ -23,7 +23,7 @@ export function fetchFunction(name: string, idToken?: string, rawBody?: string) 
 
 export async function callFunction(name: string, { idToken }: { idToken?: string }, body?: object) {
   const response = await fetchFunction(name, idToken, JSON.stringify(body));
-  return { status: response.status, body: await response.json() };
+  return { status: response.status, body: JSON.parse(await response.text()) };
 }
 
 export async function createFreeUser() {

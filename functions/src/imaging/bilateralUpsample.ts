@@ -1,9 +1,9 @@
-import type { Plane, RgbImage } from './image';
+import { createPlane, type Plane, type RgbImage } from './image';
 import { resizeImage, resizePlane } from './resample';
 
 /** In mask pixels; every second neighbor is read. */
 const WINDOW_RADIUS = 4;
-const CERTAIN_PROBABILITY = 0.93;
+const CERTAIN_VOTE = 0.72;
 /** In squared 8-bit levels. */
 const COLOR_VARIANCE = 60;
 
@@ -15,19 +15,18 @@ export function upsampleMasks(guide: RgbImage, masks: Plane[]): Plane[] {
   const { width, height } = masks[0];
   const colors = resizeImage(guide, masks[0]).data;
   const results = masks.map(mask => resizePlane(mask, guide));
-  // The fourth power lets the pixels that the model is sure of outvote those on its blurred edges.
-  const votes = masks.map(({ data }) => data.map(probability => (probability * probability) ** 2));
+  const { labels, votes } = getVotes(masks);
+  const certainties = resizePlane(votes, guide).data;
   const sums = new Float32Array(masks.length);
 
-  for (let index = 0; index < guide.width * guide.height; index++) {
-    let maxProbability = 0;
-    for (let part = 0; part < sums.length; part++)
-      maxProbability = Math.max(maxProbability, results[part].data[index]);
-    if (maxProbability > CERTAIN_PROBABILITY) continue;
-
+  for (let index = 0; index < certainties.length; index++) {
+    if (certainties[index] > CERTAIN_VOTE) continue;
     const column = Math.floor(((index % guide.width) * width) / guide.width);
     const row = Math.floor((Math.floor(index / guide.width) * height) / guide.height);
-    sums.fill(0);
+    const red = guide.data[index * 3];
+    const green = guide.data[index * 3 + 1];
+    const blue = guide.data[index * 3 + 2];
+    let total = 0;
     for (let y = Math.max(0, row - WINDOW_RADIUS); y <= row + WINDOW_RADIUS && y < height; y += 2) {
       for (
         let x = Math.max(0, column - WINDOW_RADIUS);
@@ -35,17 +34,37 @@ export function upsampleMasks(guide: RgbImage, masks: Plane[]): Plane[] {
         x += 2
       ) {
         const neighbor = y * width + x;
-        let distance = COLOR_VARIANCE;
-        for (let channel = 0; channel < 3; channel++)
-          distance += (guide.data[index * 3 + channel] - colors[neighbor * 3 + channel]) ** 2;
+        const distance =
+          COLOR_VARIANCE +
+          (red - colors[neighbor * 3]) ** 2 +
+          (green - colors[neighbor * 3 + 1]) ** 2 +
+          (blue - colors[neighbor * 3 + 2]) ** 2;
         const weight =
-          1 / (distance * Math.sqrt(distance) * (4 + (x - column) ** 2 + (y - row) ** 2));
-        for (let part = 0; part < sums.length; part++) sums[part] += weight * votes[part][neighbor];
+          votes.data[neighbor] /
+          (distance * Math.sqrt(distance) * (4 + (x - column) ** 2 + (y - row) ** 2));
+        sums[labels[neighbor]] += weight;
+        total += weight;
       }
     }
-    let total = Number.MIN_VALUE;
-    for (let part = 0; part < sums.length; part++) total += sums[part];
-    for (let part = 0; part < sums.length; part++) results[part].data[index] = sums[part] / total;
+    for (let part = 0; part < sums.length; part++) {
+      results[part].data[index] = sums[part] / total;
+      sums[part] = 0;
+    }
   }
   return results;
+}
+
+/** Each mask pixel votes for its most probable class; those on blurred edges have little weight. */
+function getVotes(masks: Plane[]): { labels: Uint8Array; votes: Plane } {
+  const votes = createPlane(masks[0]);
+  const labels = new Uint8Array(votes.data.length);
+  masks.forEach(({ data }, part) => {
+    for (let index = 0; index < data.length; index++) {
+      const vote = (data[index] * data[index]) ** 2;
+      if (vote <= votes.data[index]) continue;
+      votes.data[index] = vote;
+      labels[index] = part;
+    }
+  });
+  return { labels, votes };
 }

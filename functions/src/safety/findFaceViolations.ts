@@ -1,7 +1,5 @@
 import { getDistance } from '../imaging/geometry';
-import { samplePlane } from '../imaging/image';
 import type { Rendering } from '../rendering/Rendering';
-import { detectFaces } from '../vision/faceDetection';
 import { EYES, getEyeOutline, LANDMARK, NOSE_AND_MOUTH } from '../vision/faceLandmarks';
 import { type Face, fitFaceMesh, getFaceSquare, MESH_CROP_SCALE } from '../vision/faceMesh';
 import { getIdentityEmbedding } from '../vision/identity';
@@ -14,37 +12,12 @@ const MAX_LANDMARK_DISPLACEMENT = 0.03;
 /** The brows and the outline are left out, because a new haircut may cover them. */
 const FEATURE_LANDMARKS = [...EYES.flatMap(getEyeOutline), ...NOSE_AND_MOUTH, LANDMARK.noseTip];
 
-const MAX_ALTERED_FRACTION = 0.1;
+const MAX_ALTERED_FRACTION = 0.05;
 const MIN_FACE_PIXEL_COUNT = 200;
 
 export async function findFaceViolations(rendering: Rendering): Promise<Violation[]> {
-  const { sourceFace } = rendering;
-  const violations: Violation[] = [];
-  if (await hasExtraFace(rendering)) violations.push('extraFace');
-  if (sourceFace) {
-    violations.push(...(await compareFace(rendering, sourceFace)));
-  } else if (hasAlteredFacePixels(rendering)) {
-    violations.push('distortedFace');
-  }
-  return violations;
-}
-
-async function hasExtraFace({
-  image,
-  source,
-  sourceMasks,
-  sourcePose,
-}: Rendering): Promise<boolean> {
-  const isExpected = (face: Face): boolean => {
-    const { x, y } = getFaceSquare(face, 1).center;
-    // In a try-on, a face on the body is a print on the garment.
-    return sourcePose
-      ? samplePlane(sourceMasks.background, x, y) < 0.5
-      : samplePlane(sourceMasks.faceSkin, x, y) > 0.5;
-  };
-  const countUnexpected = (faces: Face[]): number => faces.filter(face => !isExpected(face)).length;
-  const unexpectedCount = countUnexpected(await detectFaces(image));
-  return unexpectedCount > 0 && unexpectedCount > countUnexpected(await detectFaces(source));
+  if (rendering.sourceFace) return compareFace(rendering, rendering.sourceFace);
+  return hasAlteredFacePixels(rendering) ? ['distortedFace'] : [];
 }
 
 async function compareFace({ image, source }: Rendering, sourceFace: Face): Promise<Violation[]> {
@@ -75,7 +48,7 @@ async function compareFace({ image, source }: Rendering, sourceFace: Face): Prom
   return violations;
 }
 
-/** A face that is cropped or too small for the models must keep its pixels. */
+/** A face without a mesh, which may be cropped or too small for the models, must keep its pixels. */
 function hasAlteredFacePixels(rendering: Rendering): boolean {
   let faceCount = 0;
   let alteredCount = 0;

@@ -20,10 +20,10 @@ const FACE_PROXIMITY: Record<GarmentCategory, number> = {
   dress: 1,
   outfit: 1,
   accessory: 0.8,
-  trousers: 0.45,
-  shorts: 0.45,
-  skirt: 0.45,
-  shoes: 0.4,
+  trousers: 0.4,
+  shorts: 0.4,
+  skirt: 0.4,
+  shoes: 0.3,
 };
 
 export async function checkGarment(

@@ -32,13 +32,16 @@ export type Garment = LooseGarment | WornGarment;
 
 /** Finds the clothes in `photo`, or throws `no_garment`. */
 export async function extractGarment(photo: RgbImage): Promise<Garment> {
-  const masks = await segmentParts(photo, MASK_MODEL_SIZE);
+  const [featureMap, masks] = await Promise.all([
+    getFeatureMap(photo),
+    segmentParts(photo, MASK_MODEL_SIZE),
+  ]);
   const pose = hasVisibleSkin(masks)
     ? await findBodyPose(photo, masks, (await detectPose(photo))?.square)
     : null;
   const garment: Garment = pose
     ? { source: 'worn', mask: masks.clothes, masks, pose }
-    : cutOutLooseGarment(photo, masks, await getFeatureMap(photo));
+    : cutOutLooseGarment(photo, masks, featureMap);
   if (sumPlane(garment.mask) < MIN_AREA_FRACTION * garment.mask.data.length) {
     throw new ApiError('no_garment', `no garment covers ${MIN_AREA_FRACTION} of the photo`);
   }

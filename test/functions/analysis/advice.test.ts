@@ -45,7 +45,13 @@ test.each(['brows', 'eyes', 'cheeks'])('the tip for %s differs for every face sh
   expect(new Set(tips).size).toBe(faceShapeSchema.options.length);
 });
 
-test('blonde hair is advised a blonde shade', () => {
-  const coloring = { ...COLORINGS[0], hair: convertHexToLab('#C0A070') };
-  expect(createBestLookAdvice('oval', coloring, false).hair.colorId).toBe('honey-blonde');
+test.each([
+  ['#C0A070', 'warm', 'honey-blonde'],
+  ['#C0A880', 'cool', 'platinum'],
+  ['#A8A6A4', 'warm', 'silver'],
+  ['#6A3424', 'cool', 'burgundy'],
+  ['#3C2C26', 'cool', 'espresso'],
+])('hair in %s with a %s undertone is advised %s', (hex, undertone, expected) => {
+  const coloring = { ...COLORINGS[0], undertone, hair: convertHexToLab(hex) };
+  expect(createBestLookAdvice('oval', coloring, false).hair.colorId).toBe(expected);
 });

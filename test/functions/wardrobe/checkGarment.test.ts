@@ -6,6 +6,7 @@ import { createGarmentRequest } from '../../fixtures/requests';
 
 const TERRACOTTA = '#C2613F';
 const FUCHSIA = '#C92A86';
+const VIOLET = '#6535A0';
 const GRAY = '#8C8C8C';
 
 async function checkPhoto(photo, category?) {
@@ -38,8 +39,11 @@ test('the user’s correction replaces the detected category', async () => {
   expect((await checkPhoto(createGarmentPhoto('top'), 'outerwear')).category).toBe('outerwear');
 });
 
-test('a caution color is only neutral far from the face', async () => {
-  expect((await checkPhoto(createGarmentPhoto('trousers', FUCHSIA))).verdict).toBe('neutral');
+test.each([
+  ['top', 'avoid'],
+  ['trousers', 'neutral'],
+])('a cool color counts by its distance from the face: %s is %s', async (category, expected) => {
+  expect((await checkPhoto(createGarmentPhoto(category, VIOLET))).verdict).toBe(expected);
 });
 
 test('a floor in a caution color does not affect the verdict', async () => {

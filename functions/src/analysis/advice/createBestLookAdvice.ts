@@ -10,6 +10,11 @@ import { BROW_SHADES, LINER_SHADES, MAKEUP_SHADES } from './makeupShades';
 /** Stands in for hair that the photo does not show. */
 const DARK_BROWN_HAIR: Lab = { l: 17, a: 4, b: 6 };
 
+// In CIELAB units.
+const GRAY_HAIR = { minLightness: 40, maxChroma: 7 };
+const RED_HAIR = { minRedness: 8, minRedToYellowRatio: 0.62 };
+const RED_COLOR_IDS: HairColorId[] = ['copper', 'burgundy'];
+
 interface Placements {
   brows: BestLookAdvice['brows']['shape'];
   eyes: BestLookAdvice['eyes']['placement'];
@@ -55,8 +60,15 @@ export function createBestLookAdvice(
   };
 }
 
-/** Of the colors that suit the undertone, selects the nearest to the person's own hair. */
+/** Of the colors that suit the undertone, selects the nearest in the family of the person's hair. */
 function selectHairColor(hair: Lab, { undertone }: Coloring): HairColorId {
-  const suitableColors = HAIR_COLORS.filter(({ undertones }) => undertones.includes(undertone));
-  return minBy(suitableColors, ({ hex }) => getDeltaE2000(convertHexToLab(hex), hair))!.id;
+  const isGray =
+    hair.l > GRAY_HAIR.minLightness && Math.hypot(hair.a, hair.b) < GRAY_HAIR.maxChroma;
+  const isRed = hair.a > RED_HAIR.minRedness && hair.a > RED_HAIR.minRedToYellowRatio * hair.b;
+  const candidates = HAIR_COLORS.filter(
+    ({ id, undertones }) =>
+      (id === 'silver' ? isGray : undertones.includes(undertone)) &&
+      (id === 'chestnut' || RED_COLOR_IDS.includes(id) === isRed),
+  );
+  return minBy(candidates, ({ hex }) => getDeltaE2000(convertHexToLab(hex), hair))!.id;
 }

@@ -19,14 +19,14 @@ export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
   );
   const ankleY = Math.max(...body.legs.map(({ joints }) => joints[2].y));
   const coversLegs = pattern.kind === 'trousers' || needsTights(body, hemY);
-  const arms = dilateMask(body.armMask, 2).data;
+  const arms = dilateMask(body.armMask, 1).data;
 
   eraseClothes(
     canvas,
     (index, x, y) => y > topHemYs[x] && y < ankleY && arms[index] < 0.5,
     coversLegs ? getLowerLegSections(body) : [],
   );
-  if (coversLegs && pattern.kind !== 'trousers') drawTights(canvas);
+  if (coversLegs && pattern.kind !== 'trousers') drawTights(canvas, hemY);
   const fabric = createFabric(canvas, pattern.texture.image, scale);
   drawLayer(
     canvas,

@@ -35,7 +35,7 @@ export function drawUpperGarment(canvas: Canvas, pattern: UpperPattern): void {
     createEraseTest(body, pattern, hemY, isLayered),
     hasTights ? getLowerLegSections(body) : [],
   );
-  if (hasTights) drawTights(canvas);
+  if (hasTights) drawTights(canvas, hemY);
   if (!isLayered && pattern.kind !== 'outerwear') drawNeckline(canvas);
   const uncoveredArms = isLayered
     ? []

@@ -1,6 +1,8 @@
+import { mean, range } from 'es-toolkit';
+import { computeRgb, getPixel } from '../../imaging/color';
 import { fillHoles, keepLargeComponents, morphMask } from '../../imaging/components';
 import { computePlane, createPlane, type Plane, type RgbImage } from '../../imaging/image';
-import { lerp, smoothstep } from '../../imaging/math';
+import { clamp, lerp, smoothstep } from '../../imaging/math';
 import { erodeMask, getMaskBox } from '../../imaging/morphology';
 import { convertImageToMat, cv, filterPlane } from '../../imaging/openCv';
 import {
@@ -11,6 +13,7 @@ import {
   thresholdPlane,
 } from '../../imaging/planeArithmetic';
 import { resizeImage, resizePlane, scaleSize } from '../../imaging/resample';
+import { getRowRuns } from '../../imaging/runs';
 import type { PartMasks } from '../../vision/partMasks';
 
 const GRAB_CUT_LONG_SIDE_PX = 176;
@@ -22,6 +25,8 @@ const CERTAIN_MARGIN_PX = 5;
 const AGREEMENT_RANGE = [0.6, 0.85] as const;
 const MIN_CLASS_FRACTION = 0.02;
 const MIN_RETAINED_FRACTION = 0.65;
+/** In 8-bit levels: an outline that follows no edge is drawn on a bare wall or floor. */
+const MIN_OUTLINE_CONTRAST = 3;
 /** In garment widths. */
 const CENTRAL_HALF_WIDTH = 0.2;
 
@@ -53,8 +58,24 @@ export function cutOutFromScene(photo: RgbImage, location: Plane, masks: PartMas
     // On a garment of nearly the surface's color, the cut has shrunk to the print.
     mask = runGrabCut(image, prior, 0.5);
   }
+  if (measureOutlineContrast(image, mask) < MIN_OUTLINE_CONTRAST) return createPlane(image);
   // The opening removes a hanger's hook; a second large component is the other shoe of a pair.
   return fillCentralHoles(keepLargeComponents(morphMask(mask, 'open', 1), 0.3));
+}
+
+/** Returns the mean color step across the left and right edges of `mask`. */
+function measureOutlineContrast(image: RgbImage, mask: Plane): number {
+  const steps = range(image.height).flatMap(y =>
+    getRowRuns(mask, y)
+      .flatMap(({ left, right }) => [left, right])
+      .map(x => {
+        const [before, after] = [-2, 2].map(offset =>
+          getPixel(image, y * image.width + clamp(x + offset, 0, image.width - 1)),
+        );
+        return 255 * Math.max(...computeRgb(channel => Math.abs(before[channel] - after[channel])));
+      }),
+  );
+  return steps.length > 0 ? mean(steps) : 0;
 }
 
 /** A hole near the middle is a print in the surface's color; one at the side is beside a sleeve. */

@@ -1,19 +1,11 @@
-import { getDistance, lerpPoint, type Point } from '../../../imaging/geometry';
-import { createPlane, type Plane } from '../../../imaging/image';
-import { visitPolygonPixels } from '../../../imaging/paint';
+import type { Point } from '../../../imaging/geometry';
+import type { Plane } from '../../../imaging/image';
 import { JOINT } from '../../../vision/pose';
 import { type Outline, type Side, SIDES } from '../outline';
+import { createArmMask } from './createArmMask';
 import { type Figure, getLevelY } from './Figure';
 import { findTopHem } from './findTopHem';
-import {
-  ARM_RADII,
-  getLimbPolygon,
-  getSectionsUpTo,
-  LEG_RADII,
-  type Limb,
-  type LimbSection,
-  measureLimb,
-} from './measureLimb';
+import { ARM_RADII, LEG_RADII, type Limb, measureLimb } from './measureLimb';
 import { measureShoulderLine, measureTorso } from './measureTorso';
 
 const ARM_JOINTS = [
@@ -29,11 +21,6 @@ const STRAIGHT_LEG = [
   { level: 1.8, offset: 0.25 },
   { level: 2.55, offset: 0.22 },
 ];
-
-/** In breadths. */
-const HAND = { length: 0.62, radius: 0.26 };
-/** Skin within this many radii of an arm's axis belongs to the arm. */
-const ARM_SKIN_RADIUS = 1.5;
 
 export interface Body extends Figure {
   arms: Limb[];
@@ -54,7 +41,7 @@ export function measureBody(figure: Figure): Body {
   const legs = SIDES.map((side, index) =>
     measureLimb(figure, side, correctLeg(figure, side, getJoints(LEG_JOINTS[index])), LEG_RADII),
   );
-  const armMask = createArmMask(figure, arms);
+  const armMask = createArmMask(figure, arms, legs);
   const torso = measureTorso(figure, armMask);
   const shoulderLines = figure.shoulders.map(joint => measureShoulderLine(figure, joint));
   return {
@@ -78,28 +65,4 @@ function correctLeg(figure: Figure, side: Side, [hip, knee, ankle]: Point[]): Po
       y: getLevelY(figure, level),
     })),
   ];
-}
-
-function createArmMask({ image, masks, bodyMask, breadthPx }: Figure, arms: Limb[]): Plane {
-  const mask = createPlane(image);
-  const addRegion = (sections: LimbSection[], radiusScale: number, partMask: Plane): void => {
-    visitPolygonPixels(image, [getLimbPolygon(sections, radiusScale)], 0, (index, coverage) => {
-      mask.data[index] = Math.max(mask.data[index], coverage * partMask.data[index]);
-    });
-  };
-  for (const { sections, joints, coverage } of arms) {
-    const [, elbow, wrist] = joints;
-    const hand = [0.2, 1].map(fraction => ({
-      ...sections[sections.length - 1],
-      center: lerpPoint(
-        elbow,
-        wrist,
-        1 + (fraction * HAND.length * breadthPx) / getDistance(elbow, wrist),
-      ),
-      radiusPx: (HAND.radius * breadthPx) / ARM_SKIN_RADIUS,
-    }));
-    addRegion(getSectionsUpTo(sections, coverage), 1, bodyMask);
-    addRegion([...sections, ...hand], ARM_SKIN_RADIUS, masks.bodySkin);
-  }
-  return mask;
 }

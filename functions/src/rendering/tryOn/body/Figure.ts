@@ -1,7 +1,7 @@
 import { ApiError } from '../../../../../contract/errors';
 import { upsampleMasks } from '../../../imaging/bilateralUpsample';
-import { getCentroid, getDistance, type Point } from '../../../imaging/geometry';
-import type { Plane, RgbImage } from '../../../imaging/image';
+import { getCentroid, getDistance, lerpPoint, type Point } from '../../../imaging/geometry';
+import { type Plane, type RgbImage, samplePlane } from '../../../imaging/image';
 import { addPlanes } from '../../../imaging/planeArithmetic';
 import type { PartMasks } from '../../../vision/partMasks';
 import { JOINT, type Pose } from '../../../vision/pose';
@@ -39,6 +39,14 @@ export function createFigure(image: RgbImage, coarseMasks: PartMasks, pose: Pose
   const hipCenter = getCentroid([landmarks[JOINT.leftHip], landmarks[JOINT.rightHip]]);
   const torsoLengthPx = getDistance(shoulderCenter, hipCenter);
   const shoulderWidthPx = shoulders[1].x - shoulders[0].x;
+  const waist = lerpPoint(shoulderCenter, hipCenter, MIN_VISIBLE_TORSO);
+  const { background } = coarseMasks;
+  const isWaistHidden =
+    samplePlane(
+      background,
+      (waist.x * background.width) / image.width,
+      (waist.y * background.height) / image.height,
+    ) > 0.8;
   const isSeated = [landmarks[JOINT.leftKnee], landmarks[JOINT.rightKnee]].every(
     knee =>
       knee.visibility > 0.5 && knee.y - hipCenter.y < MIN_STANDING_THIGH_HEIGHT * torsoLengthPx,
@@ -47,7 +55,7 @@ export function createFigure(image: RgbImage, coarseMasks: PartMasks, pose: Pose
   if (torsoLengthPx < MIN_TORSO_LENGTH_PX) {
     throw new ApiError('no_body', `the torso is shorter than ${MIN_TORSO_LENGTH_PX} px`);
   }
-  if (shoulderCenter.y < 0 || shoulderCenter.y + MIN_VISIBLE_TORSO * torsoLengthPx > image.height) {
+  if (shoulderCenter.y < 0 || waist.y > image.height || isWaistHidden) {
     throw new ApiError('body_out_of_frame', 'photo must show the body from shoulders to waist');
   }
   if (

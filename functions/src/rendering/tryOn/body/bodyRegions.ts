@@ -59,7 +59,7 @@ export function getTorsoPolygon(body: Body, endLevel: number, insetPx = 0): Poin
 
 /** Returns both legs from below the hands to above the shoes. */
 export function getLowerLegSections({ legs }: Body): LimbSection[][] {
-  return legs.map(({ bareSections }) => bareSections.slice(bareSections.length / 3, -1));
+  return legs.map(({ bareSections }) => bareSections.slice(bareSections.length / 3, -3));
 }
 
 /** Returns the horizontal extent of a bare leg at `y`. */

@@ -142,10 +142,18 @@ function getThickness({ outerPx, innerPx, typicalPx }: Probe): number | null {
     : Math.max(0.7, (outerPx + innerPx) / 2 / typicalPx);
 }
 
+/** A limb whose only visible edge is near the bone is slim; a distant edge may be loose fabric. */
+function getHalfHiddenThickness({ outerPx, typicalPx }: Probe, build: number): number | null {
+  return outerPx !== null && outerPx < build * typicalPx
+    ? Math.max(0.85 * build, outerPx / typicalPx)
+    : null;
+}
+
 function fitSections(probes: Probe[], build: number): LimbSection[] {
-  const radiiPx = cleanSeries(probes.map(getThickness).with(0, build), build).map(
-    (thickness, index) => thickness * probes[index].typicalPx,
-  );
+  const radiiPx = cleanSeries(
+    probes.map(probe => getThickness(probe) ?? getHalfHiddenThickness(probe, build)).with(0, build),
+    build,
+  ).map((thickness, index) => thickness * probes[index].typicalPx);
   const offsetsPx = cleanSeries(
     probes.map(({ outerPx }, index) => (outerPx === null ? null : outerPx - radiiPx[index])),
     0,

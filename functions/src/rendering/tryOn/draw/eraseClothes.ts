@@ -1,16 +1,25 @@
 import { drawOverlay } from '../../../imaging/blend';
 import { blurPlane } from '../../../imaging/blur';
+import { growBox } from '../../../imaging/geometry';
 import { createPlane } from '../../../imaging/image';
 import { inpaintImage } from '../../../imaging/inpaint';
 import { smoothstep } from '../../../imaging/math';
-import { erodeMask } from '../../../imaging/morphology';
+import { erodeMask, getMaskBox } from '../../../imaging/morphology';
 import { visitPolygonPixels } from '../../../imaging/paint';
 import { addPlanes, multiplyPlanes } from '../../../imaging/planeArithmetic';
-import { resizePlane, scaleSize } from '../../../imaging/resample';
+import {
+  cropImage,
+  cropPlane,
+  pasteImage,
+  resizePlane,
+  scaleSize,
+} from '../../../imaging/resample';
 import { getLimbPolygon, type LimbSection } from '../body/measureLimb';
 import type { Canvas } from './Layer';
 
 const FRINGE_SIGMA_PX = 3.75;
+/** The background that is copied from lies within this distance of the hole, in breadths. */
+const CONTEXT_MARGIN = 0.35;
 
 /**
  * Replaces the old clothes, and their fringe, with background wherever `isErased` holds.
@@ -47,15 +56,15 @@ export function eraseClothes(
       smoothstep(0.1, 0.6, clothes.data[index] + background.data[index]);
     personMask.data[index] *= 1 - hole.data[index];
   }
-  const size = scaleSize(image, 1 / 4);
-  drawOverlay(
-    image,
-    inpaintImage(
-      body.image,
-      resizePlane(hole, size),
-      erodeMask(resizePlane(background, size), 2),
-      random,
-    ),
-    hole,
+  const box = growBox(getMaskBox(hole), CONTEXT_MARGIN * body.breadthPx, image);
+  const [reducedHole, reducedBackground] = [hole, background].map(mask =>
+    resizePlane(cropPlane(mask, box), scaleSize(box, 1 / 4)),
   );
+  const patch = inpaintImage(
+    cropImage(body.image, box),
+    reducedHole,
+    erodeMask(reducedBackground, 2),
+    random,
+  );
+  drawOverlay(image, pasteImage(image, patch, box), hole);
 }

@@ -13,14 +13,14 @@ import type { Body } from '../body/Body';
 import { SIDES } from '../outline';
 
 /** The lighting is computed on a copy in which the body has this breadth. */
-const BREADTH_PX = 90;
-const FOLD_SIGMA_PX = { fine: 0.7, coarse: 6, print: 3 };
+const BREADTH_PX = 64;
+const FOLD_SIGMA_PX = { fine: 0.6, coarse: 4, print: 2.5 };
 /** In log luma: larger local changes are a print or a seam, not a fold. */
 const PRINT_CONTRAST_RANGE = [0.13, 0.24] as const;
 const WEAVE_CONTRAST_RANGE = [0.012, 0.025] as const;
 const BLACK_LEVEL = 0.12;
 const FOLD_GAIN = 0.9;
-const DRAPE = { amplitude: 0.045, widthPx: 13, lengthPx: 75 };
+const DRAPE = { amplitude: 0.045, widthPx: 9, lengthPx: 54 };
 const MAX_SIDE_GRADIENT = 0.1;
 const EXPOSURE_RANGE = [0.6, 0.985] as const;
 
@@ -47,11 +47,8 @@ export function estimateLighting(body: Body, random: Random): Plane {
 
   const gains = computePlane(luma, (index, x, y) => {
     const level = (y / scale - body.shoulderCenter.y) / body.torsoLengthPx;
-    const sway = getNoise(x / DRAPE.lengthPx, y / DRAPE.lengthPx + 100);
     const drape =
-      DRAPE.amplitude *
-      smoothstep(0, 0.8, level) *
-      getNoise(x / DRAPE.widthPx + 0.6 * sway, y / DRAPE.lengthPx);
+      DRAPE.amplitude * smoothstep(0, 0.8, level) * getNoise(x / DRAPE.widthPx, y / DRAPE.lengthPx);
     const relief = lerp(drape, FOLD_GAIN * folds.data[index] + drape / 2, confidence.data[index]);
     return (
       exposure *

@@ -1,5 +1,9 @@
+import { selectComponents } from '../../../imaging/components';
+import type { Plane } from '../../../imaging/image';
 import { smoothstep } from '../../../imaging/math';
 import { rasterizePolygons } from '../../../imaging/morphology';
+import { addPlanes } from '../../../imaging/planeArithmetic';
+import type { Body } from '../body/Body';
 import { getLevelY } from '../body/Figure';
 import { getLimbPolygon, getSectionsUpTo } from '../body/measureLimb';
 import { ARMPIT_LEVEL } from '../body/measureTorso';
@@ -8,6 +12,10 @@ import { type Canvas, restorePhoto } from './Layer';
 /** The fraction of the arm that is restored under a cuff. */
 const CUFF_OVERLAP = 0.04;
 const SLEEVE_RADIUS_SCALE = 1.7;
+/** An accessory between a belt and the shoes is something that the person carries. */
+const HANDBAG_LEVELS = [1.05, 2];
+/** In breadths. */
+const MIN_HANDBAG_SIZE = 0.25;
 
 /**
  * Brings the photo's arms and hands in front of the new garment: the skin beyond each of the
@@ -30,5 +38,17 @@ export function restoreArms(canvas: Canvas, sleeveReaches?: number[]): void {
       Math.min(armMask.data[index], sleeveReaches ? masks.bodySkin.data[index] : 1);
     mask.data[index] = opacity === 0 ? 0 : opacity * smoothstep(startY, endY, index / image.width);
   }
-  restorePhoto(canvas, mask);
+  restorePhoto(canvas, addPlanes(mask, findHandbag(body)));
+}
+
+function findHandbag(body: Body): Plane {
+  const { width, height, data } = body.masks.accessories;
+  const [startIndex, endIndex] = HANDBAG_LEVELS.map(
+    level => Math.round(getLevelY(body, level)) * width,
+  );
+  return selectComponents(
+    { width, height, data: data.slice().fill(0, 0, startIndex).fill(0, endIndex) },
+    components =>
+      components.filter(({ areaPx }) => areaPx > (MIN_HANDBAG_SIZE * body.breadthPx) ** 2),
+  );
 }

@@ -115,7 +115,8 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
 }
 
 function getHemY(body: Body, { kind, length }: LowerPattern, waistY: number): number {
-  if (kind !== 'trousers') return extendOverOldSkirt(body, waistY + length * body.torsoLengthPx);
+  if (kind !== 'trousers')
+    return extendOverOldSkirt(body, waistY + length * body.torsoLengthPx, length);
   return (
     Math.max(...body.legs.map(({ joints }) => joints[2].y)) + ANKLE_OVERLAP * body.torsoLengthPx
   );

@@ -63,7 +63,7 @@ export function fitUpperGarment(body: Body, pattern: UpperPattern): FittedUpperG
 /** A garment is lengthened a little if that hides the old one. */
 function getHemY(body: Body, { kind, length }: UpperPattern): number {
   const naturalY = getShoulderLineY(body, 0) + length * body.torsoLengthPx;
-  if (kind === 'dress') return extendOverOldSkirt(body, naturalY);
+  if (kind === 'dress') return extendOverOldSkirt(body, naturalY, length);
   const coveringY = getTopHemRange(body)[1] + HEM_OVERLAP * body.torsoLengthPx;
   return coveringY - naturalY < MAX_TOP_EXTENSION * body.torsoLengthPx
     ? Math.max(naturalY, coveringY)

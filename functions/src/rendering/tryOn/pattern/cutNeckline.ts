@@ -18,8 +18,8 @@ interface Neckline {
 }
 
 const CREW_NECK: Neckline = { halfWidth: 0.38, depth: 0.34, roundness: 0.9, offset: 0 };
-const DEPTHS = getLinearSpace(0.2, 1.1, 37);
-const SHAPES = getLinearSpace(0.28, 0.76, 13).flatMap(halfWidth =>
+const DEPTHS = getLinearSpace(0.2, 1.1, 31);
+const SHAPES = getLinearSpace(0.28, 0.76, 9).flatMap(halfWidth =>
   [0.1, 0.45, 0.75, 1].flatMap(roundness =>
     [-0.05, 0, 0.05].map(offset => ({ halfWidth, roundness, offset })),
   ),
