@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../config/theme';
+import { useHasRoomForColumns } from '../hooks/useHasRoomForColumns';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -16,9 +17,11 @@ export interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
+  // With large text, the illustration would push the action out of view.
+  const hasLargeText = !useHasRoomForColumns();
   return (
     <Stack gap="gutter" style={styles.container}>
-      {illustration ? (
+      {illustration && !hasLargeText ? (
         <View style={{ height: ILLUSTRATION_HEIGHT_FRACTION * height }}>{illustration}</View>
       ) : null}
       <Stack gap="xs">

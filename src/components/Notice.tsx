@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, type ColorToken } from '../config/theme';
 import type { Problem } from '../domain/problem';
 import { PROBLEM_MESSAGES } from '../domain/problemMessages';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { CircleAlertIcon, type Icon } from './icons';
+import { IconButton } from './IconButton';
+import { CircleAlertIcon, XIcon, type Icon } from './icons';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ interface NoticeProps {
   iconColor?: ColorToken;
   title: string;
   message: string;
+  /** Adds a close button. */
+  onDismiss?: () => void;
   /** Actions, shown under the text. */
   children?: ReactNode;
 }
@@ -22,6 +25,7 @@ export function Notice({
   iconColor = 'text',
   title,
   message,
+  onDismiss,
   children,
 }: NoticeProps): ReactNode {
   return (
@@ -32,25 +36,32 @@ export function Notice({
           <Text variant="label">{title}</Text>
           <Text color="textSecondary">{message}</Text>
         </Stack>
+        {onDismiss && (
+          <View style={styles.dismissButton}>
+            <IconButton icon={XIcon} label="Dismiss" isCompact onPress={onDismiss} />
+          </View>
+        )}
       </Row>
       {children}
     </Stack>
   );
 }
 
-export function ProblemNotice({
-  problem,
-  children,
-}: {
+interface ProblemNoticeProps extends Pick<NoticeProps, 'onDismiss'> {
   problem: Problem;
-  children?: ReactNode;
-}): ReactNode {
+}
+
+export function ProblemNotice({ problem, onDismiss }: ProblemNoticeProps): ReactNode {
   const { title, advice } = PROBLEM_MESSAGES[problem.code];
   useAnnouncement(`${title}. ${advice}`);
   return (
-    <Notice icon={CircleAlertIcon} iconColor="warning" title={title} message={advice}>
-      {children}
-    </Notice>
+    <Notice
+      icon={CircleAlertIcon}
+      iconColor="warning"
+      title={title}
+      message={advice}
+      onDismiss={onDismiss}
+    />
   );
 }
 
@@ -62,5 +73,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
+  dismissButton: { margin: -spacing.sm },
   content: { alignItems: 'flex-start' },
 });

@@ -26,6 +26,7 @@ interface CameraCaptureProps {
   isDisabled?: boolean;
   /** A refusal of the previous photo. */
   problem?: Problem;
+  onDismissProblem?: () => void;
   /** How many photos the library may return. */
   maxPhotoCount?: number;
   /** Receives the URIs of temporary files. A rejection is shown over the preview. */
@@ -37,6 +38,7 @@ export function CameraCapture({
   subject,
   isDisabled,
   problem,
+  onDismissProblem,
   maxPhotoCount = 1,
   onPhotos,
 }: CameraCaptureProps): ReactNode {
@@ -70,7 +72,14 @@ export function CameraCapture({
   const isCountingDown = countdown.remainingSeconds !== null;
   const isLocked = isDisabled || capture.isPending;
   const visibleProblem = capture.isPending ? undefined : (captureProblem ?? problem);
-  const notice = visibleProblem && <ProblemNotice problem={visibleProblem} />;
+  const notice = visibleProblem && (
+    <ProblemNotice problem={visibleProblem} onDismiss={dismissProblem} />
+  );
+
+  function dismissProblem(): void {
+    setCaptureProblem(undefined);
+    onDismissProblem?.();
+  }
 
   function pressShutter(): void {
     if (isCountingDown) countdown.cancel();

@@ -47,7 +47,7 @@ export function Viewfinder({
     [subject],
   );
   const hasLiveHints = subject === 'selfie' || subject === 'headAndShoulders';
-  const hintText = hint === 'noFace' ? INSTRUCTIONS[subject] : HINT_TEXTS[hint];
+  const hintText = hint === 'noFace' ? null : HINT_TEXTS[hint];
   useAnnouncement(remainingSeconds?.toString() ?? hintText);
 
   return (
@@ -63,7 +63,7 @@ export function Viewfinder({
       </View>
       <View style={styles.hint}>
         <Text variant="label" isCentered>
-          {hintText}
+          {hintText ?? INSTRUCTIONS[subject]}
         </Text>
       </View>
     </>

@@ -69,6 +69,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
         subject="selfie"
         isDisabled={!isOnline}
         problem={job.problem}
+        onDismissProblem={job.clearProblem}
         onPhotos={analyzePhoto}
       />
     );

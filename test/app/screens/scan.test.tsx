@@ -79,6 +79,12 @@ describe('Scan', () => {
     expect(screen.getByText('Too dark')).toBeVisible();
   });
 
+  test('a refusal can be dismissed to uncover the preview', async () => {
+    services.api.analyzeSelfie.mockRejectedValue(new ProblemError('photo_underexposed'));
+    await pressControls('Scan my face', 'Take photo', 'Dismiss');
+    expect(screen.queryByText('Too dark')).toBeNull();
+  });
+
   test('retries a timed-out free scan that the server has already counted', async () => {
     const analyzeSelfie = services.api.analyzeSelfie.getMockImplementation();
     services.api.analyzeSelfie.mockImplementationOnce(() =>
