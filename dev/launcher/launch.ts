@@ -10,11 +10,12 @@ const POLL_INTERVAL_MS = 500;
 const LABEL_COLUMN_WIDTH = 22;
 
 async function isReady(listener: Listener): Promise<boolean> {
-  if (!(await isListening(listener))) {
-    return false;
+  if (!listener.path) {
+    return isListening(listener);
   }
   // The Functions emulator answers 404 until it has loaded the functions.
-  return !listener.path || (await fetch(`${getUrl(listener)}/catalog`)).status !== 404;
+  const response = await fetch(`${getUrl(listener)}/catalog`).catch(() => null);
+  return response !== null && response.status !== 404;
 }
 
 function getUrl({ host, port, path = '' }: Listener): string {

@@ -4,7 +4,7 @@ import { keepLargeComponents } from '../imaging/components';
 import { getMaskBox } from '../imaging/morphology';
 import { addPlanes, invertMask, sumPlane, thresholdPlane } from '../imaging/planeArithmetic';
 import type { PartMasks } from './partMasks';
-import { detectPose, fitPose, JOINT, type Pose } from './pose';
+import { fitPose, JOINT, type Pose } from './pose';
 
 const MIN_SKIN_FRACTION = 0.002;
 /** The fraction of the clothes that a hood or a headscarf can put above the nose. */

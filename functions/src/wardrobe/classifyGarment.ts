@@ -17,7 +17,8 @@ const SURFACE_WEIGHT = 0.02;
 export const SILHOUETTE_SIZE = { width: 14, height: 14 };
 
 // Height over width in a product shot, which, unlike a home photo, is not foreshortened.
-const MIN_DRESS_ASPECT_RATIO = 1.8;
+const MIN_DRESS_ASPECT_RATIO = 1.6;
+const MAX_TOP_ASPECT_RATIO = 2;
 const MIN_TROUSERS_ASPECT_RATIO = 1.7;
 const MIN_SPLIT_ROW_FRACTION = 0.4;
 
@@ -69,7 +70,10 @@ function correctByProportions(
     meanBy(range(Math.round(top + startLevel * height), Math.round(top + endLevel * height)), y =>
       findGap(getRowRuns(mask, y), left + width / 2, 0.15 * width) ? 1 : 0,
     ) > MIN_SPLIT_ROW_FRACTION;
-  const upperCategory = height / width > MIN_DRESS_ASPECT_RATIO ? 'dress' : 'top';
+  const upperCategory =
+    height / width > (category === 'dress' ? MIN_DRESS_ASPECT_RATIO : MAX_TOP_ASPECT_RATIO)
+      ? 'dress'
+      : 'top';
   const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(0.1, 0.3);
   if (hasStraps) return upperCategory;
   if (source === 'homePhoto' || category === 'shoes' || category === 'accessory') return category;

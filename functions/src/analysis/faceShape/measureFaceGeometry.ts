@@ -1,4 +1,4 @@
-import { range, zipWith } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { getCentroid, lerpPoint, type Point } from '../../imaging/geometry';
 import { FACE_OUTLINE, LANDMARK } from '../../vision/faceLandmarks';
 import { type Face, getLandmarks } from '../../vision/faceMesh';

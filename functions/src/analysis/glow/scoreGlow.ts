@@ -26,7 +26,7 @@ export function scoreGlow(
       ? []
       : { id, ...GLOW_FACTORS[id], score: scoreFactor(id, value, skinLightness) };
   });
-  const weakestIds = sortBy(
+  const weakestFirst = sortBy(
     GLOW_FACTOR_IDS.map(id => ({
       id,
       score: factors.find(factor => factor.id === id)?.score ?? Infinity,
@@ -39,7 +39,7 @@ export function scoreGlow(
         sumBy(factors, ({ weight }) => weight),
     ),
     glowFactors: factors.map(({ id, label, score }) => ({ id, label, score: Math.round(score) })),
-    steps: weakestIds.slice(0, STEP_COUNT).map(({ id }) => ({
+    steps: weakestFirst.slice(0, STEP_COUNT).map(({ id }) => ({
       id,
       text: GLOW_FACTORS[id].step.replace(BEST_COLOR_PLACEHOLDER, bestColors[0].name.toLowerCase()),
     })),

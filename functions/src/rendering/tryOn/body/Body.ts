@@ -9,8 +9,8 @@ import { ARM_RADII, LEG_RADII, type Limb, measureLimb } from './measureLimb';
 import { measureShoulderLine, measureTorso } from './measureTorso';
 
 const ARM_JOINTS = [
-  [JOINT.leftShoulder, JOINT.leftElbow, JOINT.leftWrist],
-  [JOINT.rightShoulder, JOINT.rightElbow, JOINT.rightWrist],
+  [JOINT.leftElbow, JOINT.leftWrist],
+  [JOINT.rightElbow, JOINT.rightWrist],
 ];
 const LEG_JOINTS = [
   [JOINT.leftHip, JOINT.leftKnee, JOINT.leftAnkle],
@@ -36,7 +36,12 @@ export function measureBody(figure: Figure): Body {
   const getJoints = (indices: number[]): Point[] =>
     indices.map(index => figure.pose.landmarks[index]);
   const arms = SIDES.map((side, index) =>
-    measureLimb(figure, side, getJoints(ARM_JOINTS[index]), ARM_RADII),
+    measureLimb(
+      figure,
+      side,
+      [figure.shoulders[index], ...getJoints(ARM_JOINTS[index])],
+      ARM_RADII,
+    ),
   );
   const legs = SIDES.map((side, index) =>
     measureLimb(figure, side, correctLeg(figure, side, getJoints(LEG_JOINTS[index])), LEG_RADII),

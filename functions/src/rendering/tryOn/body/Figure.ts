@@ -1,10 +1,13 @@
+import { inRange } from 'es-toolkit';
 import { ApiError } from '../../../../../contract/errors';
 import { upsampleMasks } from '../../../imaging/bilateralUpsample';
 import { getCentroid, getDistance, lerpPoint, type Point } from '../../../imaging/geometry';
 import { type Plane, type RgbImage, samplePlane } from '../../../imaging/image';
 import { addPlanes } from '../../../imaging/planeArithmetic';
+import { castRay, movePoint } from '../../../imaging/polyline';
 import type { PartMasks } from '../../../vision/partMasks';
 import { JOINT, type Pose } from '../../../vision/pose';
+import { type Side, SIDES } from '../outline';
 
 // In torso lengths.
 const MIN_FRONTAL_SHOULDER_WIDTH = 0.36;
@@ -12,7 +15,10 @@ const MIN_BREADTH = 0.6;
 const MIN_UPRIGHT_HEIGHT = 0.9;
 const MIN_VISIBLE_TORSO = 0.7;
 const MIN_STANDING_THIGH_HEIGHT = 0.4;
+
 const MIN_TORSO_LENGTH_PX = 60;
+/** From a shoulder joint sideways to the outline, in breadths. */
+const SHOULDER_DEPTH = { max: 0.19, raisedArm: 0.42 };
 
 /** A standing person as the models see them. */
 export interface Figure {
@@ -77,12 +83,22 @@ export function createFigure(image: RgbImage, coarseMasks: PartMasks, pose: Pose
     masks,
     bodyMask,
     pose,
-    shoulders,
+    shoulders: shoulders.map((joint, index) =>
+      snapShoulder(joint, SIDES[index], bodyMask, breadthPx),
+    ),
     shoulderCenter,
     hipCenter,
     torsoLengthPx,
     breadthPx,
   };
+}
+
+/** The pose model sometimes puts a shoulder joint near the neck; this moves it toward the outline. */
+function snapShoulder(joint: Point, side: Side, bodyMask: Plane, breadthPx: number): Point {
+  const outward = { x: side, y: 0 };
+  const depth = castRay(bodyMask, joint, outward, breadthPx) / breadthPx;
+  const isMisplaced = inRange(depth, SHOULDER_DEPTH.max, SHOULDER_DEPTH.raisedArm);
+  return isMisplaced ? movePoint(joint, outward, (depth - SHOULDER_DEPTH.max) * breadthPx) : joint;
 }
 
 /** A level is 0 at the shoulder joints and 1 at the hip joints. */

@@ -16,12 +16,12 @@ const CHEST_WIDTH = {
   productShot: { top: 0.68, outerwear: 0.75, dress: 0.6 },
   homePhoto: { top: 0.82, outerwear: 0.86, dress: 0.8 },
 };
-/** A jacket that is taller than wide, sleeves included, is on a hanger and not spread out. */
-const HANGING_CHEST_WIDTH = 0.62;
+/** A jacket whose sleeves hang against it is on a hanger and not spread out. */
+const HANGING_CHEST_WIDTH = 0.66;
 const LENGTH_RANGES = { top: [0.6, 1.27], outerwear: [1.05, 2], dress: [1.68, 2.6] } as const;
 /** From the shoulder seam to the wrist, in torso lengths. */
 const ARM_LENGTH = 1.05;
-const MIN_FULL_SLEEVE_REACH = 0.71;
+const MIN_FULL_SLEEVE_REACH = { top: 0.71, dress: 0.71, outerwear: 0.25 };
 /** Of two sleeves that differ by more than this, the longer has been confused with the hem. */
 const MAX_CUFF_ROW_RATIO = 1.4;
 // As fractions of the garment's height.
@@ -50,9 +50,7 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
   const [minLength, maxLength] = LENGTH_RANGES[kind];
   const lengthPx = garment.bottomY - getShoulderY(0);
   const isHanging =
-    hasSleeves &&
-    traces.every(({ extents }) => Math.max(...extents) < 0.5 * extents.length) &&
-    kind === 'outerwear';
+    kind === 'outerwear' && hasSleeves && traces.some(({ cuffRow }) => cuffRow === null);
   const torsoLengthPx = Math.max(
     (2 * chestHalfWidthPx) / (isHanging ? HANGING_CHEST_WIDTH : CHEST_WIDTH[garment.source][kind]),
     lengthPx / maxLength,
@@ -91,7 +89,7 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
     hemY: garment.bottomY,
     length: Math.max(minLength, lengthPx / torsoLengthPx),
     sleeves,
-    sleeveReach: sleeveReach > MIN_FULL_SLEEVE_REACH ? 1 : sleeveReach,
+    sleeveReach: sleeveReach > MIN_FULL_SLEEVE_REACH[kind] ? 1 : sleeveReach,
   };
 }
 
