@@ -23,13 +23,13 @@ const SHORT_LENGTH_CM_PER_CM2 = 0.075;
 /** The flow coherence that is typical of each texture. */
 const TEXTURE_COHERENCES: Record<HairTexture, number> = {
   coily: 0.17,
-  curly: 0.31,
-  wavy: 0.48,
-  straight: 0.6,
+  curly: 0.28,
+  wavy: 0.45,
+  straight: 0.62,
 };
 const COHERENCE_WEIGHT = 3;
-/** Bangs, a fade and braids are large changes, so a cut with them must match more closely. */
-const COMMITMENT_PENALTY = 0.45;
+/** Bangs, a fade, a mullet and braids are large changes, so a cut with them must match more closely. */
+const COMMITMENT_PENALTY = 0.35;
 /** Flat-ironed hair has less volume than most people's own, which rarely flatters. */
 const SLEEK_PENALTY = 0.25;
 
@@ -47,10 +47,11 @@ function estimateHairLengthCm({ masks: { hair }, frame }: Subject): number {
   return (SHORT_LENGTH_CM_PER_CM2 * sumPlane(hair)) / frame.pixelsPerCm ** 2;
 }
 
-function isLargeChange({ groom, textureId }: Cut): boolean {
+function countLargeChanges({ groom, textureId }: Cut): number {
   const hasBangsOrFade = groom.generator === 'draped' ? groom.bangs : groom.fadeHeightCm;
   const hasFringe = groom.generator === 'combed' && groom.comb.forward > 0 && groom.topLengthCm > 3;
-  return Boolean(hasBangsOrFade || hasFringe || TEXTURES[textureId].plyCount);
+  const isMullet = groom.generator === 'combed' && groom.napeLengthCm;
+  return [hasBangsOrFade, hasFringe, isMullet, TEXTURES[textureId].plyCount].filter(Boolean).length;
 }
 
 /** Selects the face-match cut nearest to the person's own hair. Covered or absent hair is left alone. */
@@ -74,7 +75,7 @@ export function selectBestLookHair(
     return (
       lengthDistance +
       textureDistance +
-      (isLargeChange(candidate) ? COMMITMENT_PENALTY : 0) +
+      COMMITMENT_PENALTY * countLargeChanges(candidate) +
       (textureId === 'sleek' ? SLEEK_PENALTY : 0)
     );
   });
