@@ -22,6 +22,9 @@ const MAX_TOP_ASPECT_RATIO = 2;
 const MIN_TROUSERS_ASPECT_RATIO = 1.7;
 const MIN_SPLIT_ROW_FRACTION = 0.4;
 
+/** Where a gap between straps or legs lies, as fractions of the garment's height and width. */
+const GAP = { strapLevels: [0.1, 0.3], legLevels: [0.6, 1], maxOffset: 0.15 } as const;
+
 export function classifyGarment(
   garment: LooseGarment,
   classifier = categoryModel as LinearClassifier<GarmentCategory>,
@@ -68,15 +71,15 @@ function correctByProportions(
   const { left, top, width, height } = getMaskBox(mask);
   const isSplit = (startLevel: number, endLevel: number): boolean =>
     meanBy(range(Math.round(top + startLevel * height), Math.round(top + endLevel * height)), y =>
-      findGap(getRowRuns(mask, y), left + width / 2, 0.15 * width) ? 1 : 0,
+      findGap(getRowRuns(mask, y), left + width / 2, GAP.maxOffset * width) ? 1 : 0,
     ) > MIN_SPLIT_ROW_FRACTION;
   const upperCategory =
     height / width > (category === 'dress' ? MIN_DRESS_ASPECT_RATIO : MAX_TOP_ASPECT_RATIO)
       ? 'dress'
       : 'top';
-  const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(0.1, 0.3);
+  const hasStraps = (category === 'skirt' || category === 'shorts') && isSplit(...GAP.strapLevels);
   if (hasStraps) return upperCategory;
   if (source === 'homePhoto' || category === 'shoes' || category === 'accessory') return category;
-  if (height / width > MIN_TROUSERS_ASPECT_RATIO && isSplit(0.6, 1)) return 'trousers';
+  if (height / width > MIN_TROUSERS_ASPECT_RATIO && isSplit(...GAP.legLevels)) return 'trousers';
   return category === 'top' || category === 'dress' ? upperCategory : category;
 }

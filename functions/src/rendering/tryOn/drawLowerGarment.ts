@@ -1,7 +1,7 @@
 import { computePlane } from '../../imaging/image';
 import { clamp } from '../../imaging/math';
 import { dilateMask } from '../../imaging/morphology';
-import { getLowerLegSections } from './body/bodyRegions';
+import { getAnkleY, getLowerLegSections } from './body/bodyRegions';
 import { drawTights, needsTights } from './draw/drawTights';
 import { eraseClothes } from './draw/eraseClothes';
 import { type Canvas, drawLayer, restorePhoto } from './draw/Layer';
@@ -10,6 +10,8 @@ import { restoreArms } from './draw/restoreArms';
 import { fitLowerGarment } from './fit/fitLowerGarment';
 import type { LowerPattern } from './pattern/Pattern';
 
+const SHADOW_STRENGTH = 0.3;
+
 export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
   const { body } = canvas;
   const { meshes, waistY, hemY, scale } = fitLowerGarment(body, pattern);
@@ -17,7 +19,7 @@ export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
     { length: body.image.width },
     (_value, x) => body.getTopHemY?.(x) ?? waistY,
   );
-  const ankleY = Math.max(...body.legs.map(({ joints }) => joints[2].y));
+  const ankleY = getAnkleY(body);
   const coversLegs = pattern.kind === 'trousers' || needsTights(body, hemY);
   const arms = dilateMask(body.armMask, 1).data;
 
@@ -31,7 +33,7 @@ export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
   drawLayer(
     canvas,
     rasterizeMeshes(canvas, meshes, { ...fabric, alpha: pattern.texture.alpha }),
-    0.3,
+    SHADOW_STRENGTH,
   );
   restoreTop(canvas, topHemYs);
   restoreArms(canvas);

@@ -2,9 +2,14 @@ import { meanBy } from 'es-toolkit';
 import { samplePlane } from '../../imaging/image';
 import { rasterizePolygons } from '../../imaging/morphology';
 import type { Body } from './body/Body';
-import { getLowerLegSections, getTopHemRange, getTorsoPolygon } from './body/bodyRegions';
+import {
+  getAnkleY,
+  getLowerLegSections,
+  getTopHemRange,
+  getTorsoPolygon,
+} from './body/bodyRegions';
 import { getLevelY } from './body/Figure';
-import { getLimbPolygon } from './body/measureLimb';
+import { getLimbPolygon, LIMB_ENVELOPE_SCALE } from './body/Limb';
 import { ARMPIT_LEVEL, CROTCH_LEVEL } from './body/measureTorso';
 import { drawBareArm } from './draw/drawBareArm';
 import { drawNeckline, getNeckPolygon } from './draw/drawNeckline';
@@ -22,6 +27,10 @@ const MAX_REMOVED_SLEEVE_COVERAGE = 0.5;
 /** Or if it would leave bare more than this fraction of the shoulders and the upper chest. */
 const MAX_UNCOVERED_YOKE = 0.3;
 const MIN_SLEEVE_COVERAGE = 0.05;
+
+const SHADOW_STRENGTH = { torso: 0.35, sleeve: 0.22 };
+/** Erasing stops this many torso lengths above the new hem. */
+const HEM_MARGIN = 0.05;
 
 export function drawUpperGarment(canvas: Canvas, pattern: UpperPattern): void {
   const { body } = canvas;
@@ -46,11 +55,12 @@ export function drawUpperGarment(canvas: Canvas, pattern: UpperPattern): void {
   drawLayer(
     canvas,
     rasterizeMeshes(canvas, [torso], { ...fabric, alpha: pattern.texture.alpha }),
-    0.35,
+    SHADOW_STRENGTH.torso,
   );
   restoreArms(canvas, isLayered ? undefined : sleeves.map(({ reach }) => reach));
   uncoveredArms.forEach(arm => drawBareArm(canvas, arm, 'armpit'));
-  for (const { mesh } of sleeves) drawLayer(canvas, rasterizeMeshes(canvas, [mesh], fabric), 0.22);
+  for (const { mesh } of sleeves)
+    drawLayer(canvas, rasterizeMeshes(canvas, [mesh], fabric), SHADOW_STRENGTH.sleeve);
 }
 
 function wouldUncoverSkin(body: Body, { texture }: UpperPattern, torso: Mesh): boolean {
@@ -84,12 +94,17 @@ function createEraseTest(
   const sleeves = rasterizePolygons(
     body.image,
     body.arms.map(arm =>
-      getLimbPolygon(arm.sections.slice(0, 2 + arm.coverage * arm.sections.length), 1.7),
+      getLimbPolygon(
+        arm.sections.slice(0, 2 + arm.coverage * arm.sections.length),
+        LIMB_ENVELOPE_SCALE,
+      ),
     ),
   ).data;
-  const ankleY = Math.max(...body.legs.map(({ joints }) => joints[2].y));
+  const ankleY = getAnkleY(body);
   const endY =
-    kind === 'dress' ? ankleY : Math.min(hemY - 0.05 * body.torsoLengthPx, getTopHemRange(body)[1]);
+    kind === 'dress'
+      ? ankleY
+      : Math.min(hemY - HEM_MARGIN * body.torsoLengthPx, getTopHemRange(body)[1]);
   return (index, x, y) => {
     if (core[index] > 0.5) return false;
     if (isLayered) return y > body.hipCenter.y && y < endY && sleeves[index] < 0.5;

@@ -5,7 +5,8 @@ import { type Outline, type Side, SIDES } from '../outline';
 import { createArmMask } from './createArmMask';
 import { type Figure, getLevelY } from './Figure';
 import { findTopHem } from './findTopHem';
-import { ARM_RADII, LEG_RADII, type Limb, measureLimb } from './measureLimb';
+import type { Limb } from './Limb';
+import { ARM_RADII, LEG_RADII, measureLimb } from './measureLimb';
 import { measureShoulderLine, measureTorso } from './measureTorso';
 
 const ARM_JOINTS = [

@@ -7,7 +7,7 @@ import { getLinearSpace, interpolateSeries } from '../../../imaging/series';
 import { createSpan, type CrossSection, getEdge, SIDES } from '../outline';
 import type { Body } from './Body';
 import { getLevelY } from './Figure';
-import { getCrossSection, type Limb, type LimbSection } from './measureLimb';
+import { getCrossSection, type Limb, type LimbSection } from './Limb';
 import { ARMPIT_LEVEL } from './measureTorso';
 
 const WAIST_LEVEL = { min: 0.5, typical: 0.68, max: 0.8 };
@@ -16,6 +16,9 @@ export const ARMPIT_SECTION_INDEX = 9;
 const ELBOW_SECTION_INDEX = 20;
 /** How far a sleeve overlaps the torso at the armhole, in breadths. */
 const ARMHOLE_OVERLAP = 0.02;
+
+/** A shoulder's bulge over its chord, in chord lengths; the curve reaches 1 / `gain` of its control point. */
+const SHOULDER_BULGE = { min: 0.08, max: 0.18, gain: 1.35 };
 
 /** Returns the top of the shoulders from -1 (left joint) to 1, bridged across the neck. */
 export function getShoulderLineY(
@@ -55,6 +58,10 @@ export function getTorsoPolygon(body: Body, endLevel: number, insetPx = 0): Poin
     ...ys.map(y => ({ x: getEdge(body.torso(y), side) - side * insetPx, y })),
   ]);
   return [...leftHalf, ...rightHalf.reverse()];
+}
+
+export function getAnkleY({ legs }: Body): number {
+  return Math.max(...legs.map(({ joints: [, , ankle] }) => ankle.y));
 }
 
 /** Returns both legs from below the hands to above the shoes. */
@@ -146,6 +153,10 @@ function findShoulderCorner(
   return movePoint(
     middle,
     direction,
-    1.35 * Math.max(0.08 * chordPx, 1 + castRay(bodyMask, middle, direction, 0.18 * chordPx)),
+    SHOULDER_BULGE.gain *
+      Math.max(
+        SHOULDER_BULGE.min * chordPx,
+        1 + castRay(bodyMask, middle, direction, SHOULDER_BULGE.max * chordPx),
+      ),
   );
 }

@@ -10,7 +10,7 @@ import {
   getSectionsUpTo,
   type Limb,
   type LimbSection,
-} from './measureLimb';
+} from './Limb';
 
 const HAND_JOINTS = [
   [JOINT.leftWrist, JOINT.leftIndexFinger],

@@ -24,6 +24,13 @@ const MIN_COLOR_SEPARATION = 0.6;
 /** In torso lengths. */
 const MAX_HEM_DEVIATION = 0.09;
 
+/** The columns span the torso at `level`, less a margin on each side. */
+const COLUMNS = { level: 0.85, margin: 0.08 };
+/** The histogram share that stands in for a color that a sample lacks. */
+const UNSEEN_COLOR_SHARE = 0.0005;
+/** Slightly negative, so that the split falls right below a bare midriff. */
+const MIDRIFF_CLOTHES_EVIDENCE = -0.01;
+
 /**
  * Returns the y, for each x, at which the trousers or the skirt begin to show below the top.
  * Returns null for a dress, or for two pieces of one color.
@@ -34,8 +41,8 @@ export function findTopHem(
   armMask: Plane,
 ): ((x: number) => number) | null {
   const { image, masks } = figure;
-  const { left, right } = torso(getLevelY(figure, 0.85));
-  const xs = getLinearSpace(0.08, 0.92, COLUMN_COUNT).map(fraction =>
+  const { left, right } = torso(getLevelY(figure, COLUMNS.level));
+  const xs = getLinearSpace(COLUMNS.margin, 1 - COLUMNS.margin, COLUMN_COUNT).map(fraction =>
     Math.round(clamp(lerp(left, right, fraction), 0, image.width - 1)),
   );
   const getRows = (levels: number[]): number[] => {
@@ -70,9 +77,12 @@ export function findTopHem(
   const getTopEvidence = (index: number): number => {
     if (armMask.data[index] > 0.5) return 0;
     if (masks.bodySkin.data[index] > 0.5) return 1;
-    if (hasBareMidriff) return -0.01;
-    const [top, bottom] = [topHistogram[getBin(index)], bottomHistogram[getBin(index)] + 0.0005];
-    return (masks.clothes.data[index] * (top - bottom)) / (top + bottom + 0.001);
+    if (hasBareMidriff) return MIDRIFF_CLOTHES_EVIDENCE;
+    const [top, bottom] = [
+      topHistogram[getBin(index)],
+      bottomHistogram[getBin(index)] + UNSEEN_COLOR_SHARE,
+    ];
+    return (masks.clothes.data[index] * (top - bottom)) / (top + bottom + 2 * UNSEEN_COLOR_SHARE);
   };
   const splitScores = xs.map(x => {
     let score = 0;

@@ -18,8 +18,9 @@ import {
   interpolateSeries,
   smoothSeries,
 } from '../../../imaging/series';
-import type { CrossSection, Side } from '../outline';
+import type { Side } from '../outline';
 import type { Figure } from './Figure';
+import type { Limb, LimbSection } from './Limb';
 
 const LIMB_SECTION_COUNT = 31;
 
@@ -36,24 +37,13 @@ const BUILD_RANGE = [0.85, 1.45] as const;
 /** A sleeve or a trouser leg can reach this far beyond the last joint, in breadths. */
 const MAX_CUFF_OVERHANG = 0.22;
 
-export interface LimbSection {
-  center: Point;
-  /** The unit vector away from the body's midline. */
-  outward: Point;
-  radiusPx: number;
-}
-
-export interface Limb {
-  side: Side;
-  /** The root, the middle joint and the end. */
-  joints: Point[];
-  /** With the clothes that the person wears. */
-  sections: LimbSection[];
-  /** Without them: measured where skin shows, and estimated elsewhere. */
-  bareSections: LimbSection[];
-  /** The fraction of the limb, from its root, that clothes cover. */
-  coverage: number;
-}
+/** The fraction of each bone that is rounded into the middle joint. */
+const JOINT_ROUNDING = 0.4;
+/** How much further than the longest cuff the search for skin goes. */
+const SKIN_SEARCH_SCALE = 1.6;
+/** Relative to the typical radius, and to the person's build. */
+const MIN_THICKNESS = { measured: 0.7, halfHidden: 0.85 };
+const NARROWEST_QUANTILE = 0.2;
 
 interface Probe {
   point: Point;
@@ -76,9 +66,9 @@ export function measureLimb(
   const end = movePoint(lastJoint, direction, measureCuffOverhang(figure, lastJoint, direction));
   const curve = smoothOpenCurve([
     root,
-    lerpPoint(root, middle, 0.6),
+    lerpPoint(root, middle, 1 - JOINT_ROUNDING),
     middle,
-    lerpPoint(middle, end, 0.4),
+    lerpPoint(middle, end, JOINT_ROUNDING),
     end,
   ]);
   const bone = resamplePolyline(curve, LIMB_SECTION_COUNT);
@@ -128,7 +118,7 @@ export function measureLimb(
 
 function measureCuffOverhang({ masks, breadthPx }: Figure, joint: Point, direction: Point): number {
   const maxDistancePx = MAX_CUFF_OVERHANG * breadthPx;
-  const skinDistancePx = range(Math.round(1.6 * maxDistancePx)).find(distancePx => {
+  const skinDistancePx = range(Math.round(SKIN_SEARCH_SCALE * maxDistancePx)).find(distancePx => {
     const { x, y } = movePoint(joint, direction, distancePx);
     return samplePlane(masks.bodySkin, x, y) > 0.5;
   });
@@ -139,13 +129,13 @@ function measureCuffOverhang({ masks, breadthPx }: Figure, joint: Point, directi
 function getThickness({ outerPx, innerPx, typicalPx }: Probe): number | null {
   return outerPx === null || innerPx === null
     ? null
-    : Math.max(0.7, (outerPx + innerPx) / 2 / typicalPx);
+    : Math.max(MIN_THICKNESS.measured, (outerPx + innerPx) / 2 / typicalPx);
 }
 
 /** A limb whose only visible edge is near the bone is slim; a distant edge may be loose fabric. */
 function getHalfHiddenThickness({ outerPx, typicalPx }: Probe, build: number): number | null {
   return outerPx !== null && outerPx < build * typicalPx
-    ? Math.max(0.85 * build, outerPx / typicalPx)
+    ? Math.max(MIN_THICKNESS.halfHidden * build, outerPx / typicalPx)
     : null;
 }
 
@@ -170,7 +160,7 @@ function shrinkSections(sections: LimbSection[], probes: Probe[]): LimbSection[]
   const build = clamp(
     quantile(
       sections.map(({ radiusPx }, index) => radiusPx / probes[index].typicalPx),
-      0.2,
+      NARROWEST_QUANTILE,
     ),
     ...BUILD_RANGE,
   );
@@ -183,27 +173,6 @@ function shrinkSections(sections: LimbSection[], probes: Probe[]): LimbSection[]
     const { point, outward, typicalPx } = probes[index];
     return { center: movePoint(point, outward, offsetPx), outward, radiusPx: build * typicalPx };
   });
-}
-
-export function getCrossSection(
-  { center, outward, radiusPx }: LimbSection,
-  radiusScale = 1,
-): CrossSection {
-  const distancePx = radiusScale * radiusPx;
-  return {
-    outer: movePoint(center, outward, distancePx),
-    inner: movePoint(center, outward, -distancePx),
-  };
-}
-
-export function getLimbPolygon(sections: LimbSection[], radiusScale: number): Point[] {
-  const edges = sections.map(section => getCrossSection(section, radiusScale));
-  return [...edges.map(({ outer }) => outer), ...edges.map(({ inner }) => inner).reverse()];
-}
-
-/** Returns the sections from the limb's root to `fraction` of its length. */
-export function getSectionsUpTo(sections: LimbSection[], fraction: number): LimbSection[] {
-  return sections.slice(0, Math.max(2, 1 + Math.round(fraction * (sections.length - 1))));
 }
 
 function probeEdges(

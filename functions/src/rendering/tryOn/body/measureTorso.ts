@@ -13,6 +13,7 @@ import { createOutline, getOutermost, type Outline, type Side, SIDES } from '../
 import { type Figure, getLevelY } from './Figure';
 
 export const ARMPIT_LEVEL = 0.24;
+export const CHEST_LEVEL = 0.3;
 export const CROTCH_LEVEL = 1.22;
 
 /** A typical torso's half width, in breadths. */
@@ -29,23 +30,34 @@ const SHOULDER_HEIGHT = { neck: 0.185, tip: 0.08, tolerance: 0.07 };
 const SHOULDER_POINT_COUNT = 7;
 const FABRIC_THICKNESS_PX = 2;
 
+/** Between these levels, the outline passes from the shoulder joint to the measured edge. */
+const ARMHOLE = { levels: [0.12, 0.36], inwardSlope: 0.25 } as const;
+const UPPER_HIP_LEVEL = 0.95;
+/** In typical half widths. */
+const HIDDEN_EDGE = { maxGap: 0.1, overlap: 0.06, min: 0.95 };
+
 /** Returns the torso's sides from the shoulders to the crotch, continued behind the arms. */
 export function measureTorso(figure: Figure, armMask: Plane): Outline {
   const levels = getLinearSpace(0, CROTCH_LEVEL, ROW_COUNT);
   const [lefts, rights] = SIDES.map((side, sideIndex) => {
     const edges = levels.map(level => {
       // Above the armpit, the mask does not separate the torso from the arm.
-      const jointX = lerp(figure.shoulders[sideIndex].x, figure.shoulderCenter.x, 0.25 * level);
+      const jointX = lerp(
+        figure.shoulders[sideIndex].x,
+        figure.shoulderCenter.x,
+        ARMHOLE.inwardSlope * level,
+      );
       return lerp(
         jointX,
         findTorsoEdge(figure, armMask, level, side),
-        smoothstep(0.12, 0.36, level),
+        smoothstep(...ARMHOLE.levels, level),
       );
     });
     // Below the hip joints, anything that keeps widening is a skirt.
-    const hipX = interpolateSeries(levels, edges, 0.95) + side * MAX_HIP_FLARE * figure.breadthPx;
+    const hipX =
+      interpolateSeries(levels, edges, UPPER_HIP_LEVEL) + side * MAX_HIP_FLARE * figure.breadthPx;
     return applyMedianFilter(
-      edges.map((x, index) => (levels[index] > 0.95 ? getOutermost(-side, x, hipX) : x)),
+      edges.map((x, index) => (levels[index] > UPPER_HIP_LEVEL ? getOutermost(-side, x, hipX) : x)),
       3,
     );
   });
@@ -72,13 +84,18 @@ function findTorsoEdge(figure: Figure, armMask: Plane, level: number, side: Side
     silhouettePx < maxPx && samplePlane(figure.masks.background, x + side * silhouettePx, y) < 0.5;
     silhouettePx++
   ) {
-    const isContiguous = silhouettePx - visiblePx < 0.1 * typicalPx;
+    const isContiguous = silhouettePx - visiblePx < HIDDEN_EDGE.maxGap * typicalPx;
     if (isContiguous && samplePlane(armMask, x + side * silhouettePx, y) < 0.5)
       visiblePx = silhouettePx;
   }
   // Behind an arm, the edge lies between the last visible pixel and the silhouette.
   return (
-    x + side * Math.min(silhouettePx, Math.max(visiblePx + 0.06 * typicalPx, 0.95 * typicalPx))
+    x +
+    side *
+      Math.min(
+        silhouettePx,
+        Math.max(visiblePx + HIDDEN_EDGE.overlap * typicalPx, HIDDEN_EDGE.min * typicalPx),
+      )
   );
 }
 

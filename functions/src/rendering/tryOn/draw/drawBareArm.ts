@@ -8,7 +8,7 @@ import { sampleMaskIndices } from '../../../imaging/planeArithmetic';
 import { getDirection, movePoint } from '../../../imaging/polyline';
 import type { Body } from '../body/Body';
 import { ARMPIT_SECTION_INDEX, getSleeveSections } from '../body/bodyRegions';
-import { getSectionsUpTo, type Limb, type LimbSection } from '../body/measureLimb';
+import { getSectionsUpTo, type Limb, type LimbSection } from '../body/Limb';
 import { COLUMN_POSITIONS, createTubeMesh, getCylinderShade } from '../fit/Mesh';
 import { type Canvas, drawLayer, type Layer } from './Layer';
 import { EDGE_WIDTH_PX, rasterizeMeshes } from './rasterizeMesh';
@@ -24,6 +24,11 @@ const SHADE_EXPONENTS: Rgb = [1.7, 2.1, 2.3];
 const HIGHLIGHT = { position: -0.15, width: 0.4, strength: 0.09 };
 const MOTTLING = { amplitude: 0.028, width: 0.09, length: 0.25 };
 const SKIN_GRAIN_LEVELS = 1.4;
+
+const SKIN_QUANTILES = [0.3, 0.9] as const;
+/** Keeps the profile's samples inside the arm's edge. */
+const PROFILE_INSET = 0.9;
+const PROFILE_SAMPLE_SCALES = [0.88, 1];
 
 /** Draws the part of an arm that the old sleeve covered, from the shoulder or from the armpit. */
 export function drawBareArm(canvas: Canvas, arm: Limb, start: 'shoulder' | 'armpit'): void {
@@ -89,20 +94,19 @@ function getSkinProfile({ image, masks }: Body, visibleSections: LimbSection[]):
   const getMeanColor = (indices: number[]): Rgb =>
     getTrimmedMeanColor(
       indices.map(index => getPixel(image, index)),
-      0.3,
-      0.9,
+      ...SKIN_QUANTILES,
     );
   const getSkinIndices = (position: number): number[] =>
     visibleSections
       .slice(0, 10)
       .map(({ center, outward, radiusPx }) =>
-        movePoint(center, outward, -0.9 * position * radiusPx),
+        movePoint(center, outward, -PROFILE_INSET * position * radiusPx),
       )
       .map(({ x, y }) => Math.round(y) * image.width + Math.round(x))
       .filter(index => masks.bodySkin.data[index] > 0.9);
   const meanColor = getMeanColor(sampleMaskIndices(masks.bodySkin, 500));
   const colors = COLUMN_POSITIONS.map(position => {
-    const indices = [0.88, 1].flatMap(scale => getSkinIndices(scale * position));
+    const indices = PROFILE_SAMPLE_SCALES.flatMap(scale => getSkinIndices(scale * position));
     if (indices.length >= MIN_PROFILE_SAMPLE_COUNT) return getMeanColor(indices);
     const highlight =
       HIGHLIGHT.strength * Math.exp(-(((position - HIGHLIGHT.position) / HIGHLIGHT.width) ** 2));

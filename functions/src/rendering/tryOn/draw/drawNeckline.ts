@@ -17,6 +17,11 @@ const NECK_HALF_WIDTH = 0.165;
 const SKIN_CELL_SIZE = 0.05;
 const BLEND_SIGMA = 0.018;
 
+const NECK_BASE_SCALE = 1.2;
+const FEATHER_PX = 0.7;
+/** Values of the blurred clothes mask over which real skin fades into drawn skin. */
+const BLEND_RANGE = [0.02, 0.22] as const;
+
 export function getNeckPolygon({ shoulderCenter, pose, breadthPx }: Body): Point[] {
   const nose = pose.landmarks[JOINT.nose];
   const topX = (nose.x + shoulderCenter.x) / 2;
@@ -24,8 +29,8 @@ export function getNeckPolygon({ shoulderCenter, pose, breadthPx }: Body): Point
   return [
     { x: topX - halfWidthPx, y: nose.y },
     { x: topX + halfWidthPx, y: nose.y },
-    { x: shoulderCenter.x + 1.2 * halfWidthPx, y: shoulderCenter.y },
-    { x: shoulderCenter.x - 1.2 * halfWidthPx, y: shoulderCenter.y },
+    { x: shoulderCenter.x + NECK_BASE_SCALE * halfWidthPx, y: shoulderCenter.y },
+    { x: shoulderCenter.x - NECK_BASE_SCALE * halfWidthPx, y: shoulderCenter.y },
   ];
 }
 
@@ -38,11 +43,11 @@ export function drawNeckline(canvas: Canvas): void {
   visitPolygonPixels(
     skin,
     [getTorsoPolygon(body, MAX_NECKLINE_LEVEL, 3), getNeckPolygon(body)],
-    0.7,
+    FEATHER_PX,
     (index, coverage) => {
       mask.data[index] =
         coverage *
-        smoothstep(0.02, 0.22, proximity[index]) *
+        smoothstep(...BLEND_RANGE, proximity[index]) *
         (1 - body.masks.background.data[index]);
     },
   );

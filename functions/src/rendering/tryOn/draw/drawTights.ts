@@ -1,7 +1,7 @@
 import type { Rgb } from '../../../imaging/color';
 import { createImage } from '../../../imaging/image';
 import type { Body } from '../body/Body';
-import { getCrossSection } from '../body/measureLimb';
+import { getCrossSection } from '../body/Limb';
 import { getLegwearEndY } from '../fit/extendOverOldSkirt';
 import { createTubeMesh } from '../fit/Mesh';
 import { type Canvas, drawLayer } from './Layer';

@@ -14,12 +14,17 @@ import {
   resizePlane,
   scaleSize,
 } from '../../../imaging/resample';
-import { getLimbPolygon, type LimbSection } from '../body/measureLimb';
+import { getLimbPolygon, LIMB_ENVELOPE_SCALE, type LimbSection } from '../body/Limb';
 import type { Canvas } from './Layer';
 
 const FRINGE_SIGMA_PX = 3.75;
 /** The background that is copied from lies within this distance of the hole, in breadths. */
 const CONTEXT_MARGIN = 0.35;
+
+/** Values of the blurred clothes mask over which the erased area fades in. */
+const FRINGE_RANGE = [0.02, 0.1] as const;
+/** A pixel that is mostly skin or hair is kept. */
+const ERASABLE_RANGE = [0.1, 0.6] as const;
 
 /**
  * Replaces the old clothes, and their fringe, with background wherever `isErased` holds.
@@ -38,7 +43,7 @@ export function eraseClothes(
   for (const sections of coveredLimbs.filter(({ length }) => length > 1)) {
     visitPolygonPixels(
       image,
-      [getLimbPolygon(sections, 1.7)],
+      [getLimbPolygon(sections, LIMB_ENVELOPE_SCALE)],
       0,
       (index, coverage) => (clothes.data[index] += coverage * body.masks.bodySkin.data[index]),
     );
@@ -47,13 +52,13 @@ export function eraseClothes(
   const hole = createPlane(image);
   for (let index = 0; index < proximity.length; index++) {
     if (
-      proximity[index] < 0.02 ||
+      proximity[index] < FRINGE_RANGE[0] ||
       !isErased(index, index % image.width, Math.floor(index / image.width))
     )
       continue;
     hole.data[index] =
-      smoothstep(0.02, 0.1, proximity[index]) *
-      smoothstep(0.1, 0.6, clothes.data[index] + background.data[index]);
+      smoothstep(...FRINGE_RANGE, proximity[index]) *
+      smoothstep(...ERASABLE_RANGE, clothes.data[index] + background.data[index]);
     personMask.data[index] *= 1 - hole.data[index];
   }
   const box = growBox(getMaskBox(hole), CONTEXT_MARGIN * body.breadthPx, image);

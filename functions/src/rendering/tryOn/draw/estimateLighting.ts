@@ -20,19 +20,24 @@ const PRINT_CONTRAST_RANGE = [0.13, 0.24] as const;
 const WEAVE_CONTRAST_RANGE = [0.012, 0.025] as const;
 const BLACK_LEVEL = 0.12;
 const FOLD_GAIN = 0.9;
-const DRAPE = { amplitude: 0.045, widthPx: 9, lengthPx: 54 };
+const DRAPE = { amplitude: 0.045, widthPx: 9, lengthPx: 54, fullLevel: 0.8 };
 const MAX_SIDE_GRADIENT = 0.1;
 const EXPOSURE_RANGE = [0.6, 0.985] as const;
+
+const WHITE_LEVEL = { quantile: 0.98, headroom: 0.1 };
+/** The local share of print pixels, from none trusted to all trusted. */
+const PRINT_SHARE_RANGE = [0.12, 0.01] as const;
+const SIDE_GRADIENT_RADIUS_PX = 0.6 * BREADTH_PX;
 
 /** Returns the gain for new fabric at each pixel: exposure, side light and folds. */
 export function estimateLighting(body: Body, random: Random): Plane {
   const scale = BREADTH_PX / body.breadthPx;
   const luma = getLumaPlane(resizeImage(body.image, scaleSize(body.image, scale)));
   const exposure = clamp(
-    0.1 +
+    WHITE_LEVEL.headroom +
       quantile(
         range(0, luma.data.length, 23).map(index => luma.data[index]),
-        0.98,
+        WHITE_LEVEL.quantile,
       ),
     ...EXPOSURE_RANGE,
   );
@@ -48,11 +53,13 @@ export function estimateLighting(body: Body, random: Random): Plane {
   const gains = computePlane(luma, (index, x, y) => {
     const level = (y / scale - body.shoulderCenter.y) / body.torsoLengthPx;
     const drape =
-      DRAPE.amplitude * smoothstep(0, 0.8, level) * getNoise(x / DRAPE.widthPx, y / DRAPE.lengthPx);
+      DRAPE.amplitude *
+      smoothstep(0, DRAPE.fullLevel, level) *
+      getNoise(x / DRAPE.widthPx, y / DRAPE.lengthPx);
     const relief = lerp(drape, FOLD_GAIN * folds.data[index] + drape / 2, confidence.data[index]);
     return (
       exposure *
-      (1 + sideGradient * clamp((x - centerX) / (0.6 * BREADTH_PX), -1, 1)) *
+      (1 + sideGradient * clamp((x - centerX) / SIDE_GRADIENT_RADIUS_PX, -1, 1)) *
       Math.exp(relief)
     );
   });
@@ -93,7 +100,7 @@ function extractFolds(luma: Plane, clothes: Plane): { folds: Plane; confidence: 
     luma,
     index =>
       clothes.data[index] *
-      smoothstep(0.12, 0.01, print.data[index]) *
+      smoothstep(...PRINT_SHARE_RANGE, print.data[index]) *
       (1 - smoothstep(...WEAVE_CONTRAST_RANGE, weave.data[index])),
   );
   return { folds, confidence };

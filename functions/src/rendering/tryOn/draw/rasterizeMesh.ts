@@ -15,6 +15,9 @@ export const EDGE_WIDTH_PX = 1.3;
 /** Light that the surface reflects whatever its dye, in 8-bit levels; it shows folds on black. */
 const SHEEN_LEVEL = 28;
 
+const MEAN_GAIN = 0.96;
+const TEXTURE_OVERSAMPLING = 1.3;
+
 export interface Material {
   image: RgbImage;
   /** Pixels of `image` for each unit of a vertex's `source`. */
@@ -27,7 +30,10 @@ export interface Material {
 
 /** Reduces `image` to the size at which it is drawn, so that fine stripes do not alias. */
 export function createFabric({ lighting }: Canvas, image: RgbImage, drawScale: number): Material {
-  const reduced = resizeImage(image, scaleSize(image, Math.min(1, 1.3 * drawScale)));
+  const reduced = resizeImage(
+    image,
+    scaleSize(image, Math.min(1, TEXTURE_OVERSAMPLING * drawScale)),
+  );
   return { image: reduced, imageScale: reduced.width / image.width, lighting };
 }
 
@@ -119,6 +125,6 @@ function shadePixel(
     const lowerValue = data[lower] + fractionX * (data[lower + 3] - data[lower]);
     const value = upperValue + (y - Math.floor(y)) * (lowerValue - upperValue);
     output.data[index * 3 + channel] =
-      value * gain + SHEEN_LEVEL * (gain - 0.96) * (1 - value / 255);
+      value * gain + SHEEN_LEVEL * (gain - MEAN_GAIN) * (1 - value / 255);
   }
 }

@@ -5,17 +5,19 @@ import { rasterizePolygons } from '../../../imaging/morphology';
 import { addPlanes } from '../../../imaging/planeArithmetic';
 import type { Body } from '../body/Body';
 import { getLevelY } from '../body/Figure';
-import { getLimbPolygon, getSectionsUpTo } from '../body/measureLimb';
+import { getLimbPolygon, getSectionsUpTo, LIMB_ENVELOPE_SCALE } from '../body/Limb';
 import { ARMPIT_LEVEL } from '../body/measureTorso';
 import { type Canvas, restorePhoto } from './Layer';
 
 /** The fraction of the arm that is restored under a cuff. */
 const CUFF_OVERLAP = 0.04;
-const SLEEVE_RADIUS_SCALE = 1.7;
 /** An accessory between a belt and the shoes is something that the person carries. */
 const HANDBAG_LEVELS = [1.05, 2];
 /** In breadths. */
 const MIN_HANDBAG_SIZE = 0.25;
+
+/** Above these levels, an arm's skin cannot be told from the chest's. */
+const FADE_LEVELS = [ARMPIT_LEVEL, ARMPIT_LEVEL + 0.1];
 
 /**
  * Brings the photo's arms and hands in front of the new garment: the skin beyond each of the
@@ -24,11 +26,11 @@ const MIN_HANDBAG_SIZE = 0.25;
 export function restoreArms(canvas: Canvas, sleeveReaches?: number[]): void {
   const { body } = canvas;
   const { image, arms, armMask, masks } = body;
-  const [startY, endY] = [getLevelY(body, ARMPIT_LEVEL), getLevelY(body, ARMPIT_LEVEL + 0.1)];
+  const [startY, endY] = FADE_LEVELS.map(level => getLevelY(body, level));
   const sleeves = (sleeveReaches ?? []).map((reach, index) =>
     getLimbPolygon(
       getSectionsUpTo(arms[index].sections, reach - CUFF_OVERLAP),
-      SLEEVE_RADIUS_SCALE,
+      LIMB_ENVELOPE_SCALE,
     ),
   );
   const mask = rasterizePolygons(image, sleeves);

@@ -21,6 +21,13 @@ const FLARE_EXPONENT = 0.7;
 const LEG_CLEARANCE = 0.03;
 const ROW_COUNT = 48;
 
+// In torso lengths: below the neck, and below the hips.
+const EASE_ONSET = [0.3, 0.7] as const;
+const SWING_LENGTH = 0.6;
+
+/** How far a skirt follows the legs instead of hanging from the hips. */
+const SWING_FRACTION = 0.7;
+
 /**
  * Returns the outline of a garment on `body`. It follows the body down to the hips, so that the
  * person's shape stays theirs, and then flares as `getGarmentHalfWidthPx` does, around both legs.
@@ -37,7 +44,7 @@ export function drapeOutline(
     const sparePx = EASE.share * (getGarmentHalfWidthPx(y) - getHalfWidth(span));
     const easePx =
       clamp(sparePx, 0, EASE.max * body.breadthPx) *
-      smoothstep(0.3, 0.7, (y - topY) / body.torsoLengthPx);
+      smoothstep(...EASE_ONSET, (y - topY) / body.torsoLengthPx);
     return createSpan(side => getEdge(span, side) + side * easePx);
   };
   const hips = getFittedSpan(hipY);
@@ -45,8 +52,8 @@ export function drapeOutline(
     const legs = createSpan(side =>
       getOutermost(side, ...body.legs.map(leg => getEdge(getLegSpan(leg, y), side))),
     );
-    const drop = smoothstep(0, 0.6, (y - hipY) / body.torsoLengthPx);
-    const centerX = lerp(getCenter(hips), getCenter(legs), 0.7 * drop);
+    const drop = smoothstep(0, SWING_LENGTH, (y - hipY) / body.torsoLengthPx);
+    const centerX = lerp(getCenter(hips), getCenter(legs), SWING_FRACTION * drop);
     const halfWidthPx =
       getHalfWidth(hips) *
       (getGarmentHalfWidthPx(y) / getGarmentHalfWidthPx(hipY)) ** FLARE_EXPONENT;

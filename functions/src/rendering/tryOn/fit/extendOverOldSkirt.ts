@@ -1,9 +1,13 @@
 import type { Body } from '../body/Body';
-import { getSectionsUpTo } from '../body/measureLimb';
+import { getAnkleY } from '../body/bodyRegions';
+import { getSectionsUpTo } from '../body/Limb';
 
 const MAX_EXTENSION_FRACTION = 0.22;
 /** In torso lengths. */
 const OVERLAP = 0.1;
+
+/** Legs that are covered further than this wear trousers. */
+const MAX_SKIRT_COVERAGE = 0.9;
 
 /** Returns the y below which the legs are bare, or that of the ankles. */
 export function getLegwearEndY({ legs }: Body): number {
@@ -18,8 +22,8 @@ export function getLegwearEndY({ legs }: Body): number {
 export function extendOverOldSkirt(body: Body, hemY: number, garmentLength: number): number {
   const coveringY = getLegwearEndY(body) + OVERLAP * body.torsoLengthPx;
   const canCover =
-    body.legs.some(({ coverage }) => coverage < 0.9) &&
+    body.legs.some(({ coverage }) => coverage < MAX_SKIRT_COVERAGE) &&
     coveringY - hemY < MAX_EXTENSION_FRACTION * garmentLength * body.torsoLengthPx;
-  const ankleY = Math.max(...body.legs.map(({ joints }) => joints[2].y));
+  const ankleY = getAnkleY(body);
   return Math.min(ankleY, canCover ? Math.max(hemY, coveringY) : hemY);
 }

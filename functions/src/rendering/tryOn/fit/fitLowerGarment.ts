@@ -2,9 +2,9 @@ import { meanBy } from 'es-toolkit';
 import { clamp, lerp, smoothstep } from '../../../imaging/math';
 import { getLinearSpace, interpolateSeries } from '../../../imaging/series';
 import type { Body } from '../body/Body';
-import { getLegSpan, getWaistY } from '../body/bodyRegions';
+import { getAnkleY, getLegSpan, getWaistY } from '../body/bodyRegions';
 import { getLevelY } from '../body/Figure';
-import type { Limb } from '../body/measureLimb';
+import type { Limb } from '../body/Limb';
 import { CROTCH_LEVEL } from '../body/measureTorso';
 import {
   createOutline,
@@ -30,10 +30,15 @@ import { traceEdge } from './traceEdge';
 // In torso lengths.
 const ANKLE_OVERLAP = 0.04;
 const MIN_INSEAM = 0.16;
+const HIP_BLEND_HEIGHT = 0.15;
+const CROTCH_BLEND_HEIGHT = 0.1;
 const THIGH_BLEND_HEIGHT = 0.45;
 /** The least and the most room between a leg and its trouser leg, in breadths. */
 const LEG_EASE_RANGE = [0.02, 0.13];
 const ROW_COUNT = 56;
+
+/** The waistband's and the hem's edges are sought up to these fractions of the garment's length. */
+const EDGE_SEARCH = { waist: 0.12, hem: 0.6 };
 
 export interface FittedLowerGarment {
   meshes: Mesh[];
@@ -63,14 +68,30 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
   const createPanel = (source: Outline, target: Outline, side: number): Mesh => {
     // A waistband and a hem that curve when spread out are level when worn.
     const { alpha } = pattern.texture;
-    const tops = traceEdge(alpha, source, pattern.waistY, lerp(pattern.waistY, pattern.hemY, 0.12));
-    const bottoms = traceEdge(alpha, source, pattern.hemY, lerp(pattern.waistY, pattern.hemY, 0.6));
+    const tops = traceEdge(
+      alpha,
+      source,
+      pattern.waistY,
+      lerp(pattern.waistY, pattern.hemY, EDGE_SEARCH.waist),
+    );
+    const bottoms = traceEdge(
+      alpha,
+      source,
+      pattern.hemY,
+      lerp(pattern.waistY, pattern.hemY, EDGE_SEARCH.hem),
+    );
     return ys.map(y => {
       const span = target(y);
       const fraction = (getSourceY(y) - pattern.waistY) / (pattern.hemY - pattern.waistY);
       return COLUMN_POSITIONS.map((position, column) => {
         const freedom =
-          position * side < 0 ? smoothstep(-0.1, 0.1, (y - crotchY) / body.torsoLengthPx) : 1;
+          position * side < 0
+            ? smoothstep(
+                -CROTCH_BLEND_HEIGHT,
+                CROTCH_BLEND_HEIGHT,
+                (y - crotchY) / body.torsoLengthPx,
+              )
+            : 1;
         const wrapped = lerp(position, wrapPosition(position), freedom);
         const sourceY = lerp(tops[column] + 3, bottoms[column], fraction);
         const sourceSpan = source(sourceY);
@@ -117,9 +138,7 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
 function getHemY(body: Body, { kind, length }: LowerPattern, waistY: number): number {
   if (kind !== 'trousers')
     return extendOverOldSkirt(body, waistY + length * body.torsoLengthPx, length);
-  return (
-    Math.max(...body.legs.map(({ joints }) => joints[2].y)) + ANKLE_OVERLAP * body.torsoLengthPx
-  );
+  return getAnkleY(body) + ANKLE_OVERLAP * body.torsoLengthPx;
 }
 
 /** Returns one half of the hips, which continues down `leg` with the garment's own width. */
@@ -145,7 +164,7 @@ function fitTrouserLeg(
         hipX,
         getEdge(legSpan, side) + side * Math.min(easePx, roomPx),
         side === leg.side
-          ? smoothstep(-0.15, THIGH_BLEND_HEIGHT, depth)
+          ? smoothstep(-HIP_BLEND_HEIGHT, THIGH_BLEND_HEIGHT, depth)
           : clamp(depth / THIGH_BLEND_HEIGHT),
       );
     });

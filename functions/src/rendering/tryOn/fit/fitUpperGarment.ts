@@ -5,7 +5,8 @@ import { getLinearSpace, smoothSeries } from '../../../imaging/series';
 import type { Body } from '../body/Body';
 import { getShoulderLineY, getSleeveSections, getTopHemRange } from '../body/bodyRegions';
 import { getLevelY } from '../body/Figure';
-import { getSectionsUpTo, type Limb } from '../body/measureLimb';
+import { getSectionsUpTo, type Limb } from '../body/Limb';
+import { CHEST_LEVEL } from '../body/measureTorso';
 import { getCenter, getHalfWidth } from '../outline';
 import type { UpperPattern } from '../pattern/Pattern';
 import { drapeOutline } from './drapeOutline';
@@ -35,10 +36,15 @@ const PRINT_RIGIDITY = 0.7;
 const MAGNIFICATION_RANGE = [0.85, 1.35] as const;
 
 /** As fractions of the arm. */
-const SLEEVE_REACH = { cap: 0.06, overlap: 0.04, maxExtension: 0.25 };
+const SLEEVE_REACH = { min: 0.12, cap: 0.06, overlap: 0.04, maxExtension: 0.25 };
 /** The room between an arm and its sleeve, in breadths. */
 const SLEEVE_EASE = { top: 0.018, dress: 0.018, outerwear: 0.04 };
 const MAX_SLEEVE_STRETCH = 1.8;
+
+/** The ease grows over the first sections, and falls mostly away from the torso. */
+const SLEEVE_DRAPE = { onsetSectionCount: 9, outwardShift: 0.3, thicknessPx: 1.5 };
+/** The hem is sought below this fraction of the garment's length. */
+const HEM_SEARCH_START = 0.7;
 
 export interface FittedSleeve {
   mesh: Mesh;
@@ -55,7 +61,7 @@ export interface FittedUpperGarment {
 
 export function fitUpperGarment(body: Body, pattern: UpperPattern): FittedUpperGarment {
   const hemY = getHemY(body, pattern);
-  const scale = getHalfWidth(body.torso(getLevelY(body, 0.3))) / pattern.chestHalfWidthPx;
+  const scale = getHalfWidth(body.torso(getLevelY(body, CHEST_LEVEL))) / pattern.chestHalfWidthPx;
   const sleeves = pattern.sleeves.map((_sleeve, index) => fitSleeve(body, pattern, index, scale));
   return { torso: fitTorso(body, pattern, hemY, scale), sleeves, hemY, scale };
 }
@@ -76,7 +82,7 @@ function fitTorso(body: Body, pattern: UpperPattern, hemY: number, scale: number
     pattern.texture.alpha,
     pattern.outline,
     pattern.hemY,
-    lerp(sourceNeckY, pattern.hemY, 0.7),
+    lerp(sourceNeckY, pattern.hemY, HEM_SEARCH_START),
   );
   // Ties and the gusset of a bodysuit hang below the hem and are cut off.
   const sourceHemY = median(bottoms);
@@ -135,7 +141,7 @@ function fitTorso(body: Body, pattern: UpperPattern, hemY: number, scale: number
 
 function getSleeveReach({ coverage }: Limb, { sleeveReach }: UpperPattern): number {
   if (sleeveReach >= 1) return 1;
-  const naturalReach = Math.max(0.12, sleeveReach - SLEEVE_REACH.cap);
+  const naturalReach = Math.max(SLEEVE_REACH.min, sleeveReach - SLEEVE_REACH.cap);
   const coveringReach = Math.min(1, coverage + SLEEVE_REACH.overlap);
   return coveringReach - naturalReach < SLEEVE_REACH.maxExtension
     ? Math.max(naturalReach, coveringReach)
@@ -160,11 +166,11 @@ function fitSleeve(
       const easePx =
         (Math.max(0, smoothRadiiPx[index] - radiusPx) +
           SLEEVE_EASE[pattern.kind] * body.breadthPx) *
-        smoothstep(0, 9, index);
+        smoothstep(0, SLEEVE_DRAPE.onsetSectionCount, index);
       return {
-        center: movePoint(center, outward, 0.3 * easePx),
+        center: movePoint(center, outward, SLEEVE_DRAPE.outwardShift * easePx),
         outward,
-        radiusPx: radiusPx + easePx + 1.5,
+        radiusPx: radiusPx + easePx + SLEEVE_DRAPE.thicknessPx,
       };
     },
   );

@@ -9,10 +9,14 @@ import type { Texture } from './Pattern';
 const EDGE_SIGMA_PX = 2.5;
 const FILL_REDUCTION = 5;
 
+// Ranges of the blurred mask.
+const OPACITY_RANGE = [0.35, 0.65] as const;
+const PURE_COLOR_RANGE = [0.78, 0.95] as const;
+
 /** Returns the smooth continuation of the colors inside `mask`, over the whole image. */
 export function extendColors(image: RgbImage, mask: Plane, cellSizePx = FILL_REDUCTION): RgbImage {
   const size = scaleSize(image, 1 / FILL_REDUCTION);
-  const known = thresholdPlane(resizePlane(mask, size), 0.95);
+  const known = thresholdPlane(resizePlane(mask, size), PURE_COLOR_RANGE[1]);
   return resizeImage(
     extrapolateColor(resizeImage(image, size), known, cellSizePx / FILL_REDUCTION),
     image,
@@ -22,8 +26,8 @@ export function extendColors(image: RgbImage, mask: Plane, cellSizePx = FILL_RED
 /** Smooths the edge of `mask`, and replaces the pixels along it, which are mixed with background. */
 export function createTexture(photo: RgbImage, mask: Plane): Texture {
   const softMask = blurPlane(mask, EDGE_SIGMA_PX);
-  const interior = smoothstepPlane(0.78, 0.95, softMask);
+  const interior = smoothstepPlane(...PURE_COLOR_RANGE, softMask);
   const image = extendColors(photo, interior);
   drawOverlay(image, photo, interior);
-  return { image, alpha: smoothstepPlane(0.35, 0.65, softMask) };
+  return { image, alpha: smoothstepPlane(...OPACITY_RANGE, softMask) };
 }

@@ -15,16 +15,22 @@ const RISE = { min: 0.55, typical: 0.8, max: 1.05 };
 const MIN_WAISTBAND_COVERAGE = 0.75;
 const ROW_COUNT = 60;
 
+/** As fractions of the garment's length. */
+const LEVELS = { waistband: 0.04, upperHip: 0.16, lowestCrotch: 0.85 };
+/** In waistband widths from the axis. */
+const MAX_GAP_OFFSET = 0.3;
+
 export function traceLowerPattern(garment: FlatGarment, kind: LowerPattern['kind']): LowerPattern {
   const { texture, rows, centerX, topY, bottomY } = garment;
   const getCoveragePx = (y: number): number =>
     sumBy(rows[Math.round(y)], ({ left, right }) => right - left);
-  const upperHipY = Math.round(lerp(topY, bottomY, 0.16));
+  const upperHipY = Math.round(lerp(topY, bottomY, LEVELS.upperHip));
   const waistY =
     range(topY, upperHipY).findLast(
       y => getCoveragePx(y) < MIN_WAISTBAND_COVERAGE * getCoveragePx(upperHipY),
     ) ?? topY;
-  const waistWidthPx = 2 * getHalfWidth(getRowExtent(garment, lerp(waistY, bottomY, 0.04)));
+  const waistWidthPx =
+    2 * getHalfWidth(getRowExtent(garment, lerp(waistY, bottomY, LEVELS.waistband)));
 
   // Below its lowest outer corner, a silhouette follows the hem instead of the side seam.
   const ys = getLinearSpace(waistY + 2, bottomY, ROW_COUNT).map(Math.round);
@@ -45,11 +51,15 @@ export function traceLowerPattern(garment: FlatGarment, kind: LowerPattern['kind
 
   const gaps = ys.map(y =>
     y > waistY + RISE.min * waistWidthPx
-      ? findGap(rows[y], centerX, 0.3 * waistWidthPx)
+      ? findGap(rows[y], centerX, MAX_GAP_OFFSET * waistWidthPx)
       : undefined,
   );
   const gapY = ys.find((_y, index) => gaps[index]) ?? waistY + RISE.typical * waistWidthPx;
-  const crotchY = Math.min(gapY, waistY + RISE.max * waistWidthPx, lerp(waistY, bottomY, 0.85));
+  const crotchY = Math.min(
+    gapY,
+    waistY + RISE.max * waistWidthPx,
+    lerp(waistY, bottomY, LEVELS.lowestCrotch),
+  );
   const [leftInseams, rightInseams] = SIDES.map(side =>
     fillSeriesGaps(
       gaps.map((gap, index) =>

@@ -6,9 +6,19 @@ import { type FlatGarment, getRowExtent } from './straightenGarment';
 // Lengths are fractions of the largest extent in the garment's upper half.
 const CUFF_STEP = { height: 0.2, minDepth: 0.085 };
 const MIN_ARMHOLE_DEPTH = 0.05;
+const STRAP_DEPTH = 0.22;
+const ARMPIT_DEPTH = { min: 0.6, max: 1.9 };
 const MIN_SEAM_EXTENT = 0.3;
 /** The top and the bottom of a garment, as fractions of its height, hold no cuff above the hem. */
 const CUFF_SEARCH_RANGE = [0.12, 0.9];
+
+/** The gap beside a long sleeve, as fractions of the garment's height. */
+const SLEEVE_GAP = { minHeight: 0.06, minLevel: 0.4 };
+/** A corner is the point furthest outward, with a row down counting as this much outward. */
+const CORNER_SLOPE = { hem: 0.6, cuff: 0.4 };
+/** At `level` of the way down to the armpit, an armhole is narrower than the chest by `maxRatio`. */
+const ARMHOLE_SHAPE = { startLevel: 0.45, level: 0.65, maxRatio: 0.92, depthPenalty: 0.03 };
+const MAX_ARMPIT_LEVEL = 0.7;
 
 /** One half of an upper garment. Arrays have one entry for each row from `topY` down. */
 export interface SideTrace {
@@ -42,7 +52,9 @@ export function traceSide(garment: FlatGarment, side: Side): SideTrace {
   const gapRows = range(lastRow).filter(isGapRow);
 
   const step = findCuffStep(extents, firstRow, lastRow, unitPx);
-  const hangsToHem = gapRows.length > 0.06 * ys.length && median(gapRows) > 0.4 * ys.length;
+  const hangsToHem =
+    gapRows.length > SLEEVE_GAP.minHeight * ys.length &&
+    median(gapRows) > SLEEVE_GAP.minLevel * ys.length;
   const cuffRow = step?.cuffRow ?? (hangsToHem ? findLowestCorner(extents) : null);
   return {
     extents,
@@ -56,7 +68,7 @@ export function traceSide(garment: FlatGarment, side: Side): SideTrace {
 
 /** Returns the row of the silhouette's lower outer corner. */
 export function findLowestCorner(extents: number[]): number {
-  return maxBy(range(extents.length), row => extents[row] + 0.6 * row)!;
+  return maxBy(range(extents.length), row => extents[row] + CORNER_SLOPE.hem * row)!;
 }
 
 /** A sleeve that ends above the hem leaves a sudden inward step in the silhouette. */
@@ -86,15 +98,15 @@ function findCuffStep(
   if (endRow === undefined || getDepth(endRow) < CUFF_STEP.minDepth * unitPx) return null;
   const seamExtent = extents[endRow] + 0.5 * getDrop(endRow);
   const sleeveRows = range(endRow).filter(row => extents[row] >= seamExtent);
-  return { cuffRow: maxBy(sleeveRows, row => extents[row] + 0.4 * row)!, endRow };
+  return { cuffRow: maxBy(sleeveRows, row => extents[row] + CORNER_SLOPE.cuff * row)!, endRow };
 }
 
 /** An armhole is a concavity between the strap and the widest row of the chest. */
 function findArmhole(extents: number[], unitPx: number): number | null {
-  const strapRow = Math.round(0.22 * unitPx);
+  const strapRow = Math.round(STRAP_DEPTH * unitPx);
   const getDepth = (endRow: number): number =>
     Math.max(
-      ...range(Math.round(0.45 * endRow), endRow, 3).map(
+      ...range(Math.round(ARMHOLE_SHAPE.startLevel * endRow), endRow, 3).map(
         row =>
           extents[strapRow] +
           ((extents[endRow] - extents[strapRow]) * (row - strapRow)) / (endRow - strapRow) -
@@ -102,11 +114,13 @@ function findArmhole(extents: number[], unitPx: number): number | null {
       ),
     );
   const candidateRows = range(
-    Math.round(0.6 * unitPx),
-    Math.round(Math.min(1.9 * unitPx, 0.7 * extents.length)),
+    Math.round(ARMPIT_DEPTH.min * unitPx),
+    Math.round(Math.min(ARMPIT_DEPTH.max * unitPx, MAX_ARMPIT_LEVEL * extents.length)),
     3,
-  ).filter(row => extents[Math.round(0.65 * row)] < 0.92 * extents[row]);
-  const armpitRow = maxBy(candidateRows, row => getDepth(row) - 0.03 * row);
+  ).filter(
+    row => extents[Math.round(ARMHOLE_SHAPE.level * row)] < ARMHOLE_SHAPE.maxRatio * extents[row],
+  );
+  const armpitRow = maxBy(candidateRows, row => getDepth(row) - ARMHOLE_SHAPE.depthPenalty * row);
   return armpitRow !== undefined && getDepth(armpitRow) > MIN_ARMHOLE_DEPTH * unitPx
     ? armpitRow
     : null;

@@ -17,6 +17,9 @@ const SLEEVE_WIDTH = { armhole: 0.62, cuff: 0.36, min: 0.28 };
 const SLEEVE_SECTION_COUNT = 20;
 const EDGE_INSET_PX = 3;
 
+/** In chest half widths. */
+const FULL_SLEEVE_LENGTH = 2.5;
+
 /** Follows the sleeve's outer edge, which is visible even when the inner one touches the torso. */
 export function traceSleeve(
   { texture, centerX, topY }: FlatGarment,
@@ -43,7 +46,7 @@ export function traceSleeve(
     y: -side * Math.sin(angleRad),
   }));
   const outers = points.map((point, index) => movePoint(point, inwards[index], EDGE_INSET_PX));
-  const taper = clamp(getPolylineLength(points) / (2.5 * halfWidthPx));
+  const taper = clamp(getPolylineLength(points) / (FULL_SLEEVE_LENGTH * halfWidthPx));
   const widthsPx = outers.map((outer, index) => {
     const maxWidthPx =
       halfWidthPx * lerp(SLEEVE_WIDTH.armhole, SLEEVE_WIDTH.cuff, (taper * index) / points.length);

@@ -40,6 +40,13 @@ const OUTLINE_ROW_COUNT = 50;
 /** The outline is held constant below this fraction of the height, where a hem curves inward. */
 const HEM_START = 0.9;
 
+/** As fractions of the garment's height. */
+const CHEST_ROWS = { end: 0.45, seamSample: 0.12, typicalArmpit: 0.25 };
+/** The chest's largest share of the width at the shoulders' corners, and of the whole silhouette. */
+const MAX_CHEST_FRACTION = { corner: 0.95, silhouette: 0.88 };
+const SHOULDER_CORNER_SLOPE = 1.4;
+const MID_ARMHOLE_LEVEL = 0.6;
+
 export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind']): UpperPattern {
   const traces = SIDES.map(side => traceSide(garment, side));
   const hasSleeves = detectSleeves(traces, kind);
@@ -115,28 +122,33 @@ function detectSleeves(traces: SideTrace[], kind: UpperPattern['kind']): boolean
 
 function measureSleevedChest(traces: SideTrace[], maxWaistRatio: number): number {
   const silhouettePx = meanBy(traces, ({ extents }) =>
-    Math.max(...extents.slice(0, 0.45 * extents.length)),
+    Math.max(...extents.slice(0, CHEST_ROWS.end * extents.length)),
   );
   const seamsPx = traces.flatMap(({ seams }) => {
     const visibleSeams = seams.filter(seam => seam !== null);
-    return visibleSeams.length > 0 ? median(visibleSeams.slice(0, 0.12 * seams.length)) : [];
+    return visibleSeams.length > 0
+      ? median(visibleSeams.slice(0, CHEST_ROWS.seamSample * seams.length))
+      : [];
   });
   if (seamsPx.length === 0) return HIDDEN_CHEST_FRACTION * silhouettePx;
   // The first visible part of a seam may be a narrow waist; the shoulder's corner then is wider.
   const cornerPx = meanBy(
     traces,
-    ({ extents }) => extents[maxBy(range(extents.length), row => extents[row] - 1.4 * row)!],
+    ({ extents }) =>
+      extents[maxBy(range(extents.length), row => extents[row] - SHOULDER_CORNER_SLOPE * row)!],
   );
   return Math.min(
-    clamp(0.95 * cornerPx, mean(seamsPx), maxWaistRatio * mean(seamsPx)),
-    0.88 * silhouettePx,
+    clamp(MAX_CHEST_FRACTION.corner * cornerPx, mean(seamsPx), maxWaistRatio * mean(seamsPx)),
+    MAX_CHEST_FRACTION.silhouette * silhouettePx,
   );
 }
 
 function getArmpitRow({ armholeRow, extents }: SideTrace): number {
-  const row = armholeRow ?? 0.25 * extents.length;
+  const row = armholeRow ?? CHEST_ROWS.typicalArmpit * extents.length;
   // The narrow waist of a flared dress can pass for a very deep armhole.
-  return Math.round(Math.min(row, MAX_ARMHOLE_DEPTH * extents[Math.round(0.6 * row)]));
+  return Math.round(
+    Math.min(row, MAX_ARMHOLE_DEPTH * extents[Math.round(MID_ARMHOLE_LEVEL * row)]),
+  );
 }
 
 function measureSleevelessChest(traces: SideTrace[]): number {

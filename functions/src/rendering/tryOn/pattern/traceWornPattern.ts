@@ -12,14 +12,15 @@ import { getRowRuns } from '../../../imaging/runs';
 import { getLinearSpace } from '../../../imaging/series';
 import type { Body } from '../body/Body';
 import {
+  getAnkleY,
   getShoulderLineY,
   getSleeveSections,
   getTorsoPolygon,
   getWaistY,
 } from '../body/bodyRegions';
 import { getLevelY } from '../body/Figure';
-import { getSectionsUpTo } from '../body/measureLimb';
-import { CROTCH_LEVEL } from '../body/measureTorso';
+import { getSectionsUpTo } from '../body/Limb';
+import { CHEST_LEVEL, CROTCH_LEVEL } from '../body/measureTorso';
 import { createOutline, getHalfWidth } from '../outline';
 import { createTexture } from './createTexture';
 import { isLowerKind, type Pattern, type Texture, type UpperPattern } from './Pattern';
@@ -38,6 +39,11 @@ const MIN_VISIBLE_LENGTH = {
   shorts: 0.45,
   skirt: 0.5,
 };
+
+const LEVELS = { armholeEnd: 0.35, typicalHem: 1.05 };
+/** In torso lengths, and as a fraction of the arm. */
+const EDGE_MARGIN = { hem: 0.1, cuff: 0.04 };
+const MIN_PIECE_AREA_RATIO = 0.1;
 
 /** Takes a garment off a model, whose body gives the seams that a flat garment's outline would. */
 export function traceWornPattern(model: Body, kind: Pattern['kind'], random: Random): Pattern {
@@ -68,7 +74,7 @@ function traceWornUpper(
   kind: UpperPattern['kind'],
 ): UpperPattern {
   const { texture, topY, bottomY } = garment;
-  const ys = getLinearSpace(topY, bottomY - 0.1 * model.torsoLengthPx, 40);
+  const ys = getLinearSpace(topY, bottomY - EDGE_MARGIN.hem * model.torsoLengthPx, 40);
   const sleeveReach = mean(model.arms.map(({ coverage }) => coverage));
   const sleevedArms = sleeveReach < MIN_SLEEVE_REACH ? [] : model.arms;
   return {
@@ -79,7 +85,7 @@ function traceWornUpper(
       ys.map(y => (y < getLevelY(model, CROTCH_LEVEL) ? model.torso(y) : getRowExtent(garment, y))),
       1,
     ),
-    chestHalfWidthPx: getHalfWidth(model.torso(getLevelY(model, 0.3))),
+    chestHalfWidthPx: getHalfWidth(model.torso(getLevelY(model, CHEST_LEVEL))),
     getShoulderY: position => getShoulderLineY(model, position) + 3,
     topY,
     hemY: bottomY,
@@ -88,10 +94,12 @@ function traceWornUpper(
       getSleeveSections(
         model,
         arm,
-        getSectionsUpTo(arm.sections, Math.min(arm.coverage, sleeveReach) - 0.04).map(section => ({
-          ...section,
-          radiusPx: SLEEVE_RADIUS_SCALE * section.radiusPx,
-        })),
+        getSectionsUpTo(arm.sections, Math.min(arm.coverage, sleeveReach) - EDGE_MARGIN.cuff).map(
+          section => ({
+            ...section,
+            radiusPx: SLEEVE_RADIUS_SCALE * section.radiusPx,
+          }),
+        ),
       ),
     ),
     sleeveReach: sleevedArms.length > 0 ? sleeveReach : 0,
@@ -104,9 +112,10 @@ function cutOutWornGarment(model: Body, kind: Pattern['kind'], random: Random): 
   const splitYs = Array.from({ length: image.width }, (_value, x) =>
     kind === 'dress'
       ? Infinity
-      : (model.getTopHemY?.(x) ?? (isLowerKind(kind) ? getWaistY(model) : getLevelY(model, 1.05))),
+      : (model.getTopHemY?.(x) ??
+        (isLowerKind(kind) ? getWaistY(model) : getLevelY(model, LEVELS.typicalHem))),
   );
-  const ankleY = Math.max(...model.legs.map(({ joints }) => joints[2].y));
+  const ankleY = getAnkleY(model);
   const isInRange = (x: number, y: number): boolean =>
     y < ankleY && y > splitYs[x] === isLowerKind(kind);
   const visible = computePlane(image, (index, x, y) =>
@@ -115,7 +124,7 @@ function cutOutWornGarment(model: Body, kind: Pattern['kind'], random: Random): 
   const hidden = createPlane(image);
   visitPolygonPixels(image, [getTorsoPolygon(model, CROTCH_LEVEL)], 0, index => {
     if (!isInRange(index % image.width, index / image.width)) return;
-    const isBelowArmhole = index / image.width > getLevelY(model, 0.35);
+    const isBelowArmhole = index / image.width > getLevelY(model, LEVELS.armholeEnd);
     hidden.data[index] =
       masks.hair.data[index] +
       (isBelowArmhole ? armMask.data[index] * masks.bodySkin.data[index] : 0);
@@ -125,6 +134,6 @@ function cutOutWornGarment(model: Body, kind: Pattern['kind'], random: Random): 
   drawOverlay(repaired, inpaintImage(image, hole, erodeMask(visible, 3), random), hole);
   return createTexture(
     repaired,
-    keepLargeComponents(thresholdPlane(addPlanes(visible, hidden), 0.5), 0.1),
+    keepLargeComponents(thresholdPlane(addPlanes(visible, hidden), 0.5), MIN_PIECE_AREA_RATIO),
   );
 }
