@@ -69,4 +69,5 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
 ]);

@@ -15,4 +15,3 @@ const MAX_RECEIPT_LENGTH = 20_000;
 export const entitlementRequestSchema = z.object({
   receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
 });
-export type EntitlementRequest = z.infer<typeof entitlementRequestSchema>;

@@ -24,7 +24,6 @@ export const hairParamsSchema = z
 export type HairParams = z.infer<typeof hairParamsSchema>;
 
 export const tryOnParamsSchema = z.object({ category: garmentCategorySchema.optional() });
-export type TryOnParams = z.infer<typeof tryOnParamsSchema>;
 
 export const makeupIntensitySchema = z.enum(['none', 'natural', 'evening']);
 export type MakeupIntensity = z.infer<typeof makeupIntensitySchema>;

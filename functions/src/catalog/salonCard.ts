@@ -39,8 +39,9 @@ function describeDrapedShape({
   bangs,
 }: DrapedGroom): Shape {
   const lengths = [{ area: 'Parting to ends', lengthCm }];
-  if (frontExtraCm !== 0)
+  if (frontExtraCm !== 0) {
     lengths.push({ area: 'Beside the face', lengthCm: lengthCm + frontExtraCm });
+  }
   if (layeringCm > 0) lengths.push({ area: 'Shortest layer', lengthCm: lengthCm - layeringCm });
   const layers =
     layeringCm === 0
@@ -73,8 +74,9 @@ function describeClippedShape(groom: CombedGroom | RadialGroom): Shape {
     { area: 'Top', lengthCm: groom.topLengthCm },
     { area: 'Sides', lengthCm: groom.sideLengthCm },
   ];
-  if (groom.generator === 'combed' && groom.napeLengthCm)
+  if (groom.generator === 'combed' && groom.napeLengthCm) {
     lengths.push({ area: 'Back', lengthCm: groom.napeLengthCm });
+  }
   return { lengths, layers: describeFade(groom.fadeHeightCm), bangs: describeFront(groom) };
 }
 

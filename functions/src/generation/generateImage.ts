@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { GenerateRequest } from '../../../contract/generate';
 import type { PhotoKind } from '../../../contract/photo';
+import { validateFrameExposure } from '../analysis/validateSelfie';
 import { decodePhoto, encodeJpeg } from '../imaging/codec';
 import type { RgbImage } from '../imaging/image';
 import type { Rendering } from '../rendering/Rendering';
@@ -24,6 +25,7 @@ export async function generateImage(
 ): Promise<GeneratedImage | null> {
   const isTryOn = request.kind === 'tryOn';
   const photo = await decodeUpload(request.photo, isTryOn ? 'body' : 'selfie');
+  validateFrameExposure(photo);
   const garmentPhoto = isTryOn ? await decodeUpload(request.garmentPhoto, 'garment') : undefined;
 
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {

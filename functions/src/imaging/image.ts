@@ -56,8 +56,9 @@ export function splitChannels(image: RgbImage): Plane[] {
 export function mergeChannels(channels: Plane[]): RgbImage {
   const image = createImage(channels[0]);
   channels.forEach(({ data }, channel) => {
-    for (let index = 0; index < data.length; index++)
+    for (let index = 0; index < data.length; index++) {
       image.data[index * 3 + channel] = data[index] * 255;
+    }
   });
   return image;
 }

@@ -19,8 +19,9 @@ export function visitPolygonPixels(
   const coverages = (featherPx > 0 ? blurPlane(mask, featherPx) : mask).data;
   for (let y = 0, index = 0; y < box.height; y++) {
     for (let x = 0; x < box.width; x++, index++) {
-      if (coverages[index] > 0.004)
+      if (coverages[index] > 0.004) {
         visit((box.top + y) * size.width + box.left + x, coverages[index]);
+      }
     }
   }
 }
@@ -36,8 +37,9 @@ export function paintPolygons(
   const { data } = canvas;
   visitPolygonPixels(canvas, polygons, featherPx, (index, coverage) => {
     const opacity = coverage * getOpacity(index);
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       data[index * 3 + channel] += opacity * (255 * color[channel] - data[index * 3 + channel]);
+    }
   });
 }
 

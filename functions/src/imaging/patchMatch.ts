@@ -32,8 +32,9 @@ export function createPatchField(image: RgbImage, hole: Plane, source: Plane): P
   const clearancesPx = getDistanceToMask(invertMask(source), 0.1).data;
   const patchOffsets: number[] = [];
   for (let y = -PATCH_RADIUS_PX; y <= PATCH_RADIUS_PX; y++) {
-    for (let x = -PATCH_RADIUS_PX; x <= PATCH_RADIUS_PX; x++)
+    for (let x = -PATCH_RADIUS_PX; x <= PATCH_RADIUS_PX; x++) {
       if ((x + y) % 2 === 0) patchOffsets.push(y * width + x);
+    }
   }
   const field: PatchField = {
     image,

@@ -26,16 +26,18 @@ export function invertMask(mask: Plane): Plane {
 /** Returns 1 where `plane` exceeds `threshold`, otherwise 0. */
 export function thresholdPlane(plane: Plane, threshold: number): Plane {
   const result = createPlane(plane);
-  for (let index = 0; index < plane.data.length; index++)
+  for (let index = 0; index < plane.data.length; index++) {
     result.data[index] = plane.data[index] > threshold ? 1 : 0;
+  }
   return result;
 }
 
 /** Applies `smoothstep` to each value: 0 at `start`, 1 at `end`. */
 export function smoothstepPlane(start: number, end: number, plane: Plane): Plane {
   const result = createPlane(plane);
-  for (let index = 0; index < plane.data.length; index++)
+  for (let index = 0; index < plane.data.length; index++) {
     result.data[index] = smoothstep(start, end, plane.data[index]);
+  }
   return result;
 }
 

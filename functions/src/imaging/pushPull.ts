@@ -10,8 +10,9 @@ const COVERAGE_GAIN = 2;
 function fillPremultiplied(sums: Plane[], weights: Plane, coverageGain: number): Plane[] {
   if (Math.max(weights.width, weights.height) <= COARSEST_SIZE_PX) {
     const weightSum = weights.data.reduce((total, weight) => total + weight, MIN_WEIGHT);
-    for (const { data } of sums)
+    for (const { data } of sums) {
       data.fill(data.reduce((total, value) => total + value, 0) / weightSum);
+    }
     return sums;
   }
   const halfSize = scaleSize(weights, 0.499);
@@ -26,8 +27,9 @@ function fillPremultiplied(sums: Plane[], weights: Plane, coverageGain: number):
     const sum = sums[channel].data;
     for (let index = 0; index < data.length; index++) {
       const weight = weights.data[index];
-      if (weight > MIN_WEIGHT)
+      if (weight > MIN_WEIGHT) {
         data[index] += Math.min(1, weight * coverageGain) * (sum[index] / weight - data[index]);
+      }
     }
     return result;
   });

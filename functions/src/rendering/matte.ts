@@ -1,21 +1,27 @@
 import { applyGuidedFilter } from '../imaging/guidedFilter';
-import { computePlane, createPlane, type Plane, type RgbImage } from '../imaging/image';
+import { computePlane, type Plane, type RgbImage } from '../imaging/image';
 import { extrapolateColor } from '../imaging/inpaint';
-import { clamp, lerp, smoothstep } from '../imaging/math';
+import { clamp, lerp } from '../imaging/math';
 import { getDistanceToMask } from '../imaging/morphology';
-import { invertMask, smoothstepPlane } from '../imaging/planeArithmetic';
+import { invertMask, multiplyPlanes, smoothstepPlane } from '../imaging/planeArithmetic';
 import { extrapolateLocalMean } from '../imaging/pushPull';
 import { resizeImage, resizePlane, scaleSize } from '../imaging/resample';
 
 const STATISTICS_PIXELS_PER_CM = 5;
 /** The band around the mask's edge in which color decides the opacity. */
-const BAND_CM = { inside: 1.3, outside: 3.2 };
+const BAND_DEPTH_CM = { inside: [1.3, 0.26], outside: [-3.2, -1.3] } as const;
 /** The colors of the two sides are sampled beyond these distances from the edge. */
-const SAMPLE_DISTANCE_CM = { inside: 0.45, outside: 0.7 };
+const SAMPLE_DEPTH_CM = { inside: [0.19, 0.9], outside: [-0.7, -1] } as const;
+const CELL_SIZE_CM = { mean: 0.8, variance: 1.2 };
+const GUIDED_RANGE = [0.1, 0.95] as const;
 const GUIDED_RADIUS_CM = 0.35;
 /** The squared color distance between the sides, over their variance, from unusable to reliable. */
 const SEPARATION_RANGE = [3, 16] as const;
 const MIN_VARIANCE = 100;
+const VARIANCE_WEIGHTS = { inside: 0.5, outside: 6 };
+/** Dead zones at both ends of the color line absorb noise, the more so inside the mask. */
+const CLEAR_POSITION = 0.04;
+const OPAQUE_POSITIONS = { inside: 0.76, outside: 0.98 };
 
 export interface Matte {
   alpha: Plane;
@@ -26,19 +32,71 @@ export interface Matte {
   background: RgbImage;
 }
 
-function measureSide(
-  image: RgbImage,
-  known: Plane,
-  cellSizePx: number,
-): { mean: RgbImage; variance: Plane } {
-  const mean = extrapolateColor(image, known, cellSizePx);
-  const squaredErrors = computePlane(known, index => {
-    let sum = 0;
-    for (let offset = index * 3; offset < index * 3 + 3; offset++)
-      sum += (image.data[offset] - mean.data[offset]) ** 2;
-    return sum;
+function getSquaredDistance(first: RgbImage, second: RgbImage, index: number): number {
+  let sum = 0;
+  for (let offset = index * 3; offset < index * 3 + 3; offset++) {
+    sum += (first.data[offset] - second.data[offset]) ** 2;
+  }
+  return sum;
+}
+
+function measureSide(image: RgbImage, known: Plane): { mean: RgbImage; variance: Plane } {
+  const mean = extrapolateColor(image, known, CELL_SIZE_CM.mean * STATISTICS_PIXELS_PER_CM);
+  const squaredErrors = computePlane(known, index => getSquaredDistance(image, mean, index));
+  const [variance] = extrapolateLocalMean(
+    [squaredErrors],
+    known,
+    CELL_SIZE_CM.variance * STATISTICS_PIXELS_PER_CM,
+  );
+  return { mean, variance };
+}
+
+/** Returns each pixel's distance inside the mask's edge; it is negative outside. */
+function getDepthCm(mask: Plane): Plane {
+  const outsidePx = getDistanceToMask(mask).data;
+  const insidePx = getDistanceToMask(invertMask(mask)).data;
+  return computePlane(
+    mask,
+    index => (insidePx[index] - outsidePx[index]) / STATISTICS_PIXELS_PER_CM,
+  );
+}
+
+/** Measures both sides of the mask's edge, on copies at STATISTICS_PIXELS_PER_CM. */
+function measureEdgeColors(image: RgbImage, mask: Plane): Omit<Matte, 'alpha'> {
+  const depthCm = getDepthCm(mask);
+  const inner = measureSide(image, smoothstepPlane(...SAMPLE_DEPTH_CM.inside, depthCm));
+  const outer = measureSide(image, smoothstepPlane(...SAMPLE_DEPTH_CM.outside, depthCm));
+  const separation = computePlane(mask, index => {
+    const variance =
+      MIN_VARIANCE +
+      VARIANCE_WEIGHTS.outside * outer.variance.data[index] +
+      VARIANCE_WEIGHTS.inside * inner.variance.data[index];
+    return getSquaredDistance(inner.mean, outer.mean, index) / variance;
   });
-  return { mean, variance: extrapolateLocalMean([squaredErrors], known, 1.5 * cellSizePx)[0] };
+  const confidence = multiplyPlanes(
+    smoothstepPlane(...SEPARATION_RANGE, separation),
+    smoothstepPlane(...BAND_DEPTH_CM.outside, depthCm),
+    smoothstepPlane(...BAND_DEPTH_CM.inside, depthCm),
+  );
+  return { confidence, foreground: inner.mean, background: outer.mean };
+}
+
+/** Returns where a pixel lies on the line from `start` (0) to `end` (1); `damping` pulls a short line to 0. */
+export function projectColor(
+  image: RgbImage,
+  start: RgbImage,
+  end: RgbImage,
+  index: number,
+  damping: number,
+): number {
+  let projection = 0;
+  let squaredLength = damping;
+  for (let offset = index * 3; offset < index * 3 + 3; offset++) {
+    const span = end.data[offset] - start.data[offset];
+    projection += (image.data[offset] - start.data[offset]) * span;
+    squaredLength += span * span;
+  }
+  return projection / squaredLength;
 }
 
 /**
@@ -48,60 +106,23 @@ function measureSide(
  */
 export function estimateMatte(image: RgbImage, mask: Plane, pixelsPerCm: number): Matte {
   const size = scaleSize(image, STATISTICS_PIXELS_PER_CM / pixelsPerCm);
-  const [reducedImage, reducedMask] = [resizeImage(image, size), resizePlane(mask, size)];
-  const [outsidePx, insidePx] = [
-    getDistanceToMask(reducedMask),
-    getDistanceToMask(invertMask(reducedMask)),
-  ];
-  const depthCm = computePlane(
-    size,
-    index => (insidePx.data[index] - outsidePx.data[index]) / STATISTICS_PIXELS_PER_CM,
+  const edge = measureEdgeColors(resizeImage(image, size), resizePlane(mask, size));
+  const foreground = resizeImage(edge.foreground, image);
+  const background = resizeImage(edge.background, image);
+  const confidence = resizePlane(edge.confidence, image);
+  const alpha = smoothstepPlane(
+    ...GUIDED_RANGE,
+    applyGuidedFilter(image, mask, GUIDED_RADIUS_CM * pixelsPerCm),
   );
-  const inner = measureSide(
-    reducedImage,
-    smoothstepPlane(0.19, 2 * SAMPLE_DISTANCE_CM.inside, depthCm),
-    0.8 * STATISTICS_PIXELS_PER_CM,
-  );
-  const outer = measureSide(
-    reducedImage,
-    smoothstepPlane(-SAMPLE_DISTANCE_CM.outside, -SAMPLE_DISTANCE_CM.outside - 0.3, depthCm),
-    0.8 * STATISTICS_PIXELS_PER_CM,
-  );
-  const separation = computePlane(size, index => {
-    let squaredDistance = 0;
-    for (let offset = index * 3; offset < index * 3 + 3; offset++)
-      squaredDistance += (inner.mean.data[offset] - outer.mean.data[offset]) ** 2;
-    return smoothstep(
-      ...SEPARATION_RANGE,
-      squaredDistance /
-        (MIN_VARIANCE + 6 * outer.variance.data[index] + 0.5 * inner.variance.data[index]),
-    );
-  });
-  const band = computePlane(
-    size,
-    index =>
-      separation.data[index] *
-      smoothstep(-BAND_CM.outside, -0.4 * BAND_CM.outside, depthCm.data[index]) *
-      smoothstep(BAND_CM.inside, 0.2 * BAND_CM.inside, depthCm.data[index]),
-  );
-
-  const [foreground, background] = [resizeImage(inner.mean, image), resizeImage(outer.mean, image)];
-  const confidence = resizePlane(band, image);
-  const guided = applyGuidedFilter(image, mask, GUIDED_RADIUS_CM * pixelsPerCm);
-  const alpha = createPlane(image);
   for (let index = 0; index < alpha.data.length; index++) {
-    alpha.data[index] = smoothstep(0.1, 0.95, guided.data[index]);
     if (confidence.data[index] === 0) continue;
-    let [projection, squaredLength] = [0, 1];
-    for (let offset = index * 3; offset < index * 3 + 3; offset++) {
-      const span = foreground.data[offset] - background.data[offset];
-      projection += (image.data[offset] - background.data[offset]) * span;
-      squaredLength += span * span;
-    }
-    // The dead zones absorb the noise of each side, the more so where the mask agrees.
-    const projected = clamp(
-      (projection / squaredLength - 0.04) / lerp(0.94, 0.72, alpha.data[index]),
+    const position = projectColor(image, background, foreground, index, 1);
+    const opaquePosition = lerp(
+      OPAQUE_POSITIONS.outside,
+      OPAQUE_POSITIONS.inside,
+      alpha.data[index],
     );
+    const projected = clamp((position - CLEAR_POSITION) / (opaquePosition - CLEAR_POSITION));
     alpha.data[index] = lerp(alpha.data[index], projected, confidence.data[index]);
   }
   return { alpha, confidence, foreground, background };

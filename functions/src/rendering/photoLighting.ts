@@ -15,14 +15,14 @@ import { clamp } from '../imaging/math';
 import { getPolygonColors } from '../imaging/paint';
 import { sampleMaskIndices } from '../imaging/planeArithmetic';
 import { EYES, getEyeOutline, LANDMARK } from '../vision/faceLandmarks';
-import { getLandmarks } from '../vision/faceMesh';
+import { type Face, getLandmarks } from '../vision/faceMesh';
 import type { Subject } from './subject';
 
 const SAMPLE_COUNT = 1500;
 /** The linear luminance of the sclera, and of a photo's brightest parts, at normal exposure. */
 const NORMAL_SCLERA_LUMINANCE = 0.25;
 const NORMAL_HIGHLIGHT_LUMINANCE = 0.7;
-const MIN_EXPOSURE = 0.12;
+
 /** The range of the sclera's linear red-to-blue ratio under neutral light. */
 const NEUTRAL_SCLERA_RATIOS = [1, 1.6];
 const CAST_EXPONENT = 0.35;
@@ -40,7 +40,7 @@ export interface PhotoLighting {
 }
 
 /** Reads the light from the sclera and the highlights, never from skin, which would confuse it with complexion. */
-function estimateLightColor({ image, face }: Subject): Rgb {
+export function estimateLightColor(image: RgbImage, face: Face): Rgb {
   const eyeColors = EYES.flatMap(eye =>
     getPolygonColors(image, getLandmarks(face, getEyeOutline(eye))),
   );
@@ -52,7 +52,7 @@ function estimateLightColor({ image, face }: Subject): Rgb {
   const highlightExposure =
     getLuminance(...getTrimmedMeanColor(colors, 0.98, 1)) / NORMAL_HIGHLIGHT_LUMINANCE;
   const scleraExposure = getLuminance(...sclera) / NORMAL_SCLERA_LUMINANCE;
-  const exposure = clamp((clamp(scleraExposure, 0, 1.4) + highlightExposure) / 2, MIN_EXPOSURE, 1);
+  const exposure = clamp((clamp(scleraExposure, 0, 1.4) + highlightExposure) / 2);
   const scleraRatio = (sclera[0] + 0.002) / (sclera[2] + 0.002);
   const cast = (scleraRatio / clamp(scleraRatio, ...NEUTRAL_SCLERA_RATIOS)) ** CAST_EXPONENT;
   return computeRgb(channel => exposure * clamp(cast, 1 / MAX_CAST, MAX_CAST) ** (1 - channel));
@@ -83,7 +83,7 @@ function estimateGrainLevels({ data }: RgbImage, skinIndices: number[]): number 
 export function estimatePhotoLighting(subject: Subject): PhotoLighting {
   const skinIndices = sampleMaskIndices(subject.masks.faceSkin, SAMPLE_COUNT);
   return {
-    lightColor: estimateLightColor(subject),
+    lightColor: estimateLightColor(subject.image, subject.face),
     sideBalance: estimateSideBalance(subject, skinIndices),
     grainLevels: estimateGrainLevels(subject.image, skinIndices),
   };

@@ -24,14 +24,16 @@ export interface HairStyle {
 function validatePhoto(subject: Subject, { cut }: HairStyle): void {
   const refusal = cut && findHaircutRefusal(subject, cut.groom);
   if (refusal) throw refusal;
-  if (!cut && !hasVisibleHair(subject))
+  if (!cut && !hasVisibleHair(subject)) {
     throw new ApiError('hair_not_visible', 'photo shows no hair to color');
+  }
 }
 
 function restoreNoseAndMouth(canvas: RgbImage, { image, face }: Subject): void {
   visitPolygonPixels(image, [getLandmarks(face, NOSE_AND_MOUTH)], 0, index => {
-    for (let offset = index * 3; offset < index * 3 + 3; offset++)
+    for (let offset = index * 3; offset < index * 3 + 3; offset++) {
       canvas.data[offset] = image.data[offset];
+    }
   });
 }
 

@@ -42,8 +42,9 @@ function estimateHairLengthCm({ masks: { hair }, frame }: Subject): number {
   const hangingAreaCm2 =
     sumPlane(cropPlane(hair, { left: 0, top, width: hair.width, height: hair.height - top })) /
     frame.pixelsPerCm ** 2;
-  if (hangingAreaCm2 >= MIN_HANGING_AREA_CM2)
+  if (hangingAreaCm2 >= MIN_HANGING_AREA_CM2) {
     return HANGING_LENGTH.baseCm + HANGING_LENGTH.cmPerCm2 * hangingAreaCm2;
+  }
   return (SHORT_LENGTH_CM_PER_CM2 * sumPlane(hair)) / frame.pixelsPerCm ** 2;
 }
 

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { ApiError } from '../../../contract/errors';
+import { getLuminance } from '../imaging/color';
 import { type Box, getBoundingBox } from '../imaging/geometry';
 import type { RgbImage } from '../imaging/image';
 import {
@@ -15,9 +16,11 @@ import { detectSingleFace } from '../vision/faceDetection';
 import { type Face, transformFace } from '../vision/faceMesh';
 import { getHeadAngles, getHeadFrame, type HeadFrame } from '../vision/headFrame';
 import { type PartMasks, segmentParts } from '../vision/partMasks';
+import { estimateLightColor } from './photoLighting';
 import type { Rendering } from './Rendering';
 
 const MAX_HEAD_ANGLE_DEG = 28;
+const MIN_EXPOSURE = 0.12;
 /** The extent of the crop from the head's origin: room for the tallest and the longest cut. */
 const CROP_EXTENT_CM = { side: 22, above: 24, below: 46 };
 /** About the resolution of the mask model on such a crop. */
@@ -38,9 +41,12 @@ export interface HeadCrop {
   subject: Subject;
 }
 
-/** Returns the one face of `photo`; throws `face_not_frontal` if it is turned too far to render. */
-export async function detectFrontalFace(photo: RgbImage): Promise<Face> {
+/** Returns the one face of `photo`; throws if it is too dark or turned too far to render. */
+async function detectUsableFace(photo: RgbImage): Promise<Face> {
   const face = await detectSingleFace(photo);
+  if (getLuminance(...estimateLightColor(photo, face)) < MIN_EXPOSURE) {
+    throw new ApiError('photo_underexposed', `exposure is below ${MIN_EXPOSURE} of normal`);
+  }
   for (const [name, angleDeg] of Object.entries(getHeadAngles(getHeadFrame(face)))) {
     if (Math.abs(angleDeg) > MAX_HEAD_ANGLE_DEG) {
       throw new ApiError('face_not_frontal', `${name} exceeds ${MAX_HEAD_ANGLE_DEG}`);
@@ -54,7 +60,7 @@ export async function segmentSubject(image: RgbImage, face: Face): Promise<Subje
 }
 
 export async function cropHead(photo: RgbImage): Promise<HeadCrop> {
-  const face = await detectFrontalFace(photo);
+  const face = await detectUsableFace(photo);
   const { origin, pixelsPerCm } = getHeadFrame(face);
   const { side, above, below } = mapValues(CROP_EXTENT_CM, extentCm => extentCm * pixelsPerCm);
   const corners = [

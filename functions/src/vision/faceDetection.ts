@@ -71,8 +71,9 @@ export async function detectFaces(image: RgbImage): Promise<Face[]> {
       const face = await confirmFace(image, detection);
       if (face) faces.push(face);
     }
-    if (faces.length > 0)
+    if (faces.length > 0) {
       return faces.sort((first, second) => getFaceSizePx(second) - getFaceSizePx(first));
+    }
   }
   return [];
 }
@@ -83,7 +84,8 @@ export async function detectSingleFace(image: RgbImage): Promise<Face> {
   if (faces.length === 0) throw new ApiError('no_face', 'photo contains no face');
   const minSizePx = MIN_RELATIVE_FACE_SIZE * getFaceSizePx(faces[0]);
   const faceCount = faces.filter(face => getFaceSizePx(face) >= minSizePx).length;
-  if (faceCount > 1)
+  if (faceCount > 1) {
     throw new ApiError('multiple_faces', `photo contains ${faceCount} faces; expected 1`);
+  }
   return faces[0];
 }

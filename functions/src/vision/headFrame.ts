@@ -67,8 +67,9 @@ export function getHeadFrame({ landmarks }: Face): HeadFrame {
     0.5,
   );
   const origin = createVector();
-  for (const index of anchors)
+  for (const index of anchors) {
     vec3.scaleAndAdd(origin, origin, getPosition(index), 1 / anchors.length);
+  }
   vec3.scaleAndAdd(origin, origin, yAxis, -anchorYCm * pixelsPerCm);
   vec3.scaleAndAdd(origin, origin, zAxis, -anchorZCm * pixelsPerCm);
   return {

@@ -34,8 +34,9 @@ export function defineLiteRtModel({
     const [{ Tensor }, model] = await Promise.all([loadLiteRtRuntime(), loadModel()]);
     const values = new Float32Array(data.length);
     const scale = (1 - blackLevel) / 255;
-    for (let index = 0; index < data.length; index++)
+    for (let index = 0; index < data.length; index++) {
       values[index] = blackLevel + data[index] * scale;
+    }
     const input = new Tensor(values, [1, height, width, 3]);
     const outputs = await model.run(input).finally(() => input.delete());
     const results = outputs.map(output => new Float32Array(output.toTypedArray()));

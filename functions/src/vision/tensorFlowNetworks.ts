@@ -8,8 +8,9 @@ import { getModelPath } from './modelDirectory';
 
 const loadRuntime = once(async (): Promise<void> => {
   tf.enableProdMode();
-  if (!(await tf.setBackend('wasm')))
+  if (!(await tf.setBackend('wasm'))) {
     throw new Error('TensorFlow.js failed to initialize its wasm backend');
+  }
 });
 
 const loadIdentityNetwork = once(async () => {

@@ -40,8 +40,9 @@ export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactNod
     if (!isEmpty && tab === 'suggestions') return <SuggestionList addButton={addButton} />;
 
     const visibleItems = tab === 'suits' ? items.filter(item => item.verdict === 'suits') : items;
-    if (visibleItems.length > 0)
+    if (visibleItems.length > 0) {
       return <ClosetGrid key={tab} items={visibleItems} header={<ClosetStatus />} />;
+    }
     return (
       <ScrollContent>
         <ClosetStatus />

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { applyLinearGains } from '../../fixtures/alterations';
 import { getMaxDifference, getMeanLab, loadSelfieCrop, relabelPart } from './support';
 import { HAIR_COLOR_BY_ID, HAIR_COLORS } from '../../../contract/hairColors';
 import { getCut } from '../../../functions/src/catalog/allCuts';
@@ -13,7 +14,7 @@ import { multiplyPlanes } from '../../../functions/src/imaging/planeArithmetic';
 import { dyeHair } from '../../../functions/src/rendering/hairColor/dyeHair';
 import { getDyedColor } from '../../../functions/src/rendering/hairColor/hairPigment';
 import { restyleHair } from '../../../functions/src/rendering/restyleHair';
-import { cropSubject, segmentSubject } from '../../../functions/src/rendering/subject';
+import { cropHead, cropSubject, segmentSubject } from '../../../functions/src/rendering/subject';
 import { NOSE_AND_MOUTH } from '../../../functions/src/vision/faceLandmarks';
 import { getLandmarks } from '../../../functions/src/vision/faceMesh';
 import { projectToImage } from '../../../functions/src/vision/headFrame';
@@ -104,6 +105,11 @@ test('a tall cut is refused without room above the head', async () => {
     height: subject.image.height - top,
   });
   await expect(renderCut('afro', closeUp)).rejects.toMatchObject({ code: 'framing_too_tight' });
+});
+
+test('a photo that is four stops too dark is refused', async () => {
+  const darkPhoto = applyLinearGains(subject.image, [1 / 16, 1 / 16, 1 / 16]);
+  await expect(cropHead(darkPhoto)).rejects.toMatchObject({ code: 'photo_underexposed' });
 });
 
 test('a color is refused on a bald head', async () => {

@@ -29,12 +29,13 @@ const PARTING = { maxHairLevel: 70, rednessLevels: [14, 34], radiusCm: 5 } as co
 /** The matte follows color alone, so it would include dark brows, eyes, glasses and clothes near the hair. */
 function excludeOtherParts(alpha: Plane, { masks, face, frame }: Subject): void {
   for (let index = 0; index < alpha.data.length; index++) {
-    if (alpha.data[index] > 0)
+    if (alpha.data[index] > 0) {
       alpha.data[index] *= smoothstep(
         0,
         0.3,
         masks.hair.data[index] + masks.background.data[index] ** 4,
       );
+    }
   }
   for (const outline of [...EYES.map(getEyeOutline), ...EYES.map(getBrowOutline)]) {
     visitPolygonPixels(

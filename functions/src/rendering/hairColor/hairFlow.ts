@@ -84,9 +84,10 @@ export function smoothAlongFlow(plane: Plane, flow: HairFlow, mask: Plane): Plan
       const directionX = flow.directionX.data[getCell(flow, x, y)];
       const directionY = flow.directionY.data[getCell(flow, x, y)];
       let sum = 0;
-      for (let step = -2; step <= 2; step++)
+      for (let step = -2; step <= 2; step++) {
         sum +=
           data[((y + 0.5 + step * directionY) | 0) * width + ((x + 0.5 + step * directionX) | 0)];
+      }
       result.data[index] = sum / 5;
     }
   }
@@ -138,8 +139,9 @@ export function createStrandNoise(
   const noise = createPlane(mask);
   for (let count = (STRAND_OVERDRAW * mask.data.length) / lengthPx; count > 0; count--) {
     const start = { x: random.uniform(0, mask.width - 1), y: random.uniform(0, mask.height - 1) };
-    if (samplePlane(mask, start.x, start.y) > 0)
+    if (samplePlane(mask, start.x, start.y) > 0) {
       addStreamline(noise, flow, start, lengthPx, random.normal(4));
+    }
   }
   return noise;
 }

@@ -37,15 +37,17 @@ interface ShadeInput {
 
 export function getLogLuma(image: RgbImage): Plane {
   const luma = getLumaPlane(image);
-  for (let index = 0; index < luma.data.length; index++)
+  for (let index = 0; index < luma.data.length; index++) {
     luma.data[index] = Math.log(luma.data[index] + LUMA_OFFSET);
+  }
   return luma;
 }
 
 function subtractMasked(minuend: Plane, subtrahend: Plane, mask: Plane): Plane {
   const result = createPlane(mask);
-  for (let index = 0; index < mask.data.length; index++)
+  for (let index = 0; index < mask.data.length; index++) {
     result.data[index] = (minuend.data[index] - subtrahend.data[index]) * mask.data[index];
+  }
   return result;
 }
 

@@ -106,8 +106,9 @@ function drawScalp(
     const density = scalpDensity.data[index];
     if (density === 0) continue;
     const opacity = clamp(density + STUBBLE_CONTRAST * noise.data[index] * density * (1 - density));
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       data[index * 3 + channel] += opacity * (rootColor[channel] - data[index * 3 + channel]);
+    }
   }
 }
 

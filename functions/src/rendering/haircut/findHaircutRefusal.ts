@@ -56,14 +56,17 @@ function isFramingTooTight({ image, frame }: Subject, groom: Groom): boolean {
 
 /** Returns the reason why `groom` cannot look right on this photo, or null if it can. */
 export function findHaircutRefusal(subject: Subject, groom: Groom): ApiError | null {
-  if (isHeadCovered(subject))
+  if (isHeadCovered(subject)) {
     return new ApiError('hair_not_visible', 'the head is covered, and a covering is never removed');
-  if (isEyeHidden(subject))
+  }
+  if (isEyeHidden(subject)) {
     return new ApiError(
       'hair_not_tied_back',
       'hair hides an eye, and the face is never regenerated',
     );
-  if (isFramingTooTight(subject, groom))
+  }
+  if (isFramingTooTight(subject, groom)) {
     return new ApiError('framing_too_tight', 'too much of the cut would lie outside photo');
+  }
   return null;
 }

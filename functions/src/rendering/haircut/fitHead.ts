@@ -44,8 +44,9 @@ function measureRadiusChangeCm(
   while (
     edgeCm < RADIUS_CHANGE_CM.max &&
     sampleAtScalp(head, masks.background, direction, edgeCm) < 0.5
-  )
+  ) {
     edgeCm += SEARCH_STEP_CM;
+  }
   const isUnderHair =
     sampleAtScalp(head, masks.hair, direction, edgeCm - MIN_HAIR_THICKNESS_CM / 2) > 0.4;
   return isUnderHair

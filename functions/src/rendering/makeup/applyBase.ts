@@ -40,9 +40,10 @@ function evenSkinTone(canvas: RgbImage, { subject, advice, strength, skin }: Mak
     const opacity =
       (weights[index] * strength.base * (difference > 0 ? shineGain : 1)) /
       (1 + (difference / EDGE_LIMIT) ** 2);
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       canvas.data[index * 3 + channel] -=
         255 * opacity * (fine[channel][index] - coarse[channel][index]);
+    }
   }
 }
 

@@ -7,7 +7,7 @@ import { cloneImage, type RgbImage } from '../../imaging/image';
 import { createRandom } from '../../imaging/random';
 import { cropImage, pasteImage } from '../../imaging/resample';
 import { getBareSkinMask, getSkinRestoringGain } from '../bareSkin';
-import { estimatePhotoLighting } from '../photoLighting';
+import { estimateLightColor } from '../photoLighting';
 import { cropSubject, type Subject } from '../subject';
 import { applyBase } from './applyBase';
 import { applyBlush } from './applyBlush';
@@ -40,7 +40,7 @@ export function applyMakeup(
     subject,
     advice,
     strength: MAKEUP_STRENGTHS[intensity],
-    lightColor: estimatePhotoLighting(wholeSubject).lightColor,
+    lightColor: estimateLightColor(wholeSubject.image, wholeSubject.face),
     skin: getBareSkinMask(subject),
     random: createRandom(seed),
   };

@@ -7,11 +7,12 @@ import { dilateMask, erodeMask, getDistanceToMask } from '../../imaging/morpholo
 import { invertMask, multiplyPlanes, smoothstepPlane } from '../../imaging/planeArithmetic';
 import { resizePlane } from '../../imaging/resample';
 import { measureHairColor } from '../hairColor/hairPigment';
-import { estimateMatte, type Matte } from '../matte';
+import { estimateMatte, type Matte, projectColor } from '../matte';
 import type { Subject } from '../subject';
 
 const SHOULDER_SIGMA_PX = 2.6;
 const HAIR_REACH_CM = 2.5;
+const SPILL_DAMPING = 300;
 const HAIR_SPILL = { sigmaCm: 1.2, toleranceLevels: 9 };
 const STATISTICS_SIZE: Size = { width: 256, height: 256 };
 
@@ -53,8 +54,9 @@ export function cutOutPerson({ image, masks, frame }: Subject): Matte {
   }
   // Portrait mode softens the shoulders slightly, which also hides the steps of the mask.
   const softened = blurPlane(matte.alpha, SHOULDER_SIGMA_PX).data;
-  for (let index = 0; index < alpha.length; index++)
+  for (let index = 0; index < alpha.length; index++) {
     alpha[index] = lerp(smoothstep(0.25, 0.95, softened[index]), alpha[index], nearHair[index]);
+  }
   return matte;
 }
 
@@ -68,15 +70,8 @@ function decontaminateEdges(
   for (let index = 0; index < alpha.data.length; index++) {
     const opacity = alpha.data[index];
     if (opacity === 0 || interior.data[index] > 0.999) continue;
-    // The share of the background in the pixel, by projection onto the line between the two sides.
-    let [projection, squaredLength] = [0, 300];
-    for (let offset = index * 3; offset < index * 3 + 3; offset++) {
-      const span = background.data[offset] - foreground.data[offset];
-      projection += (image.data[offset] - foreground.data[offset]) * span;
-      squaredLength += span * span;
-    }
     const spill =
-      clamp(projection / squaredLength) *
+      clamp(projectColor(image, foreground, background, index, SPILL_DAMPING)) *
       smoothstep(1, 0.85, Math.min(opacity, interior.data[index]));
     const trust = smoothstep(0.2, 0.9, opacity);
     for (let offset = index * 3; offset < index * 3 + 3; offset++) {

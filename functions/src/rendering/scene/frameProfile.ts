@@ -88,8 +88,9 @@ export function frameProfile(subject: Subject, sizePx: number): Subject {
   const square = SIDES_CM.map(sideCm => positionSquare(subject, sideCm)).find(
     candidate => candidate !== null,
   );
-  if (!square)
+  if (!square) {
     throw new ApiError('framing_too_tight', 'photo has no room for a square around the head');
+  }
   const face = transformFace(subject.face, square, sizePx / square.width);
   return {
     image: filterImage(subject.image, createBoxResampler(square, sizePx, cv.INTER_CUBIC)),

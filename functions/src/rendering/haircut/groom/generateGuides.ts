@@ -161,10 +161,11 @@ export function generateGuides(input: GuideInput): Guide[] {
     random,
   } = input;
   const locks = sampleRoots(head, input.lockCount, random).map(root => createLock(input, root));
-  if (plyCount)
+  if (plyCount) {
     return locks.flatMap(lock =>
       curlPlies(input, lock.path).map(path => createGuide(input, lock, lock.root, path)),
     );
+  }
   const locksBySection = groupBy(locks, lock => generator.getSection(lock.root));
   return sampleRoots(head, input.guideCount, random)
     .filter(root => root[2] > -0.5 || random.uniform() < REAR_GUIDE_FRACTION)

@@ -32,8 +32,9 @@ export interface PathGenerator {
 /** Returns points at equal distances along `path`, at most `maxStepCm` apart, including both ends. */
 export function resamplePath(path: Path, maxStepCm: number): Path {
   const distancesCm = [0];
-  for (let index = 1; index < path.length; index++)
+  for (let index = 1; index < path.length; index++) {
     distancesCm.push(distancesCm[index - 1] + vec3.distance(path[index - 1], path[index]));
+  }
   const lengthCm = distancesCm[path.length - 1];
   const stepCount = Math.max(2, Math.ceil(lengthCm / maxStepCm));
   const result: Path = [];

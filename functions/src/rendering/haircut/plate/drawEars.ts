@@ -132,8 +132,9 @@ function measureEar(subject: Subject, cheekEdge: Landmark): typeof TEMPLATE_CM {
     const { x, y } = projectEarPoint(subject, cheekEdge, outwardCm, upCm);
     return samplePlane(subject.masks.faceSkin, x, y) > 0.5;
   });
-  if (visiblePoints.length * SEARCH_STEP_CM ** 2 < MIN_VISIBLE_AREA_CM2)
+  if (visiblePoints.length * SEARCH_STEP_CM ** 2 < MIN_VISIBLE_AREA_CM2) {
     return { ...TEMPLATE_CM, width: HIDDEN_EAR_WIDTH_CM };
+  }
   const heightsCm = visiblePoints.map(point => point.upCm);
   const bottom = Math.min(...heightsCm, TEMPLATE_CM.top - MIN_EAR_HEIGHT_CM);
   return {

@@ -8,7 +8,8 @@ export function shadeSkin({ data }: RgbImage, gains: Plane): void {
   for (let index = 0; index < gains.data.length; index++) {
     const shadow = 1 - gains.data[index];
     if (Math.abs(shadow) < 2e-3) continue;
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       data[index * 3 + channel] *= 1 - shadow * SHADOW_TINT[channel];
+    }
   }
 }

@@ -83,8 +83,9 @@ function addHeadDensity({ origin, cellCounts, cellSizePx, data }: Grid, { frame 
     );
     for (let z = 0, index = 0; z < zTerms.length; z++) {
       for (let y = 0; y < yTerms.length; y++) {
-        for (let x = 0; x < xTerms.length; x++, index++)
+        for (let x = 0; x < xTerms.length; x++, index++) {
           data[index] += smoothstep(1, 0.5, xTerms[x] + yTerms[y] + zTerms[z]);
+        }
       }
     }
   }
@@ -120,8 +121,9 @@ export function createLightGrid(guides: ProjectedGuide[], head: Head, sideBalanc
   addHeadDensity(grid, head);
   const transmittances = { ...grid, data: grid.data.map(opticalDepth => 1 / (1 + opticalDepth)) };
   const illumination = new Float32Array(grid.data.length);
-  for (const { step, weight } of LIGHTS)
+  for (const { step, weight } of LIGHTS) {
     sweepLight(transmittances, step, weight * (1 + step[0] * sideBalance), illumination);
+  }
   return { ...grid, data: illumination };
 }
 
@@ -146,8 +148,16 @@ export function createGridSampler({
     const x = (xPx - originX) * cellsPerPixel;
     const y = (yPx - originY) * cellsPerPixel;
     const z = (zPx - originZ) * cellsPerPixel;
-    if (x < 0 || y < 0 || z < 0 || x >= columnCount - 1 || y >= rowCount - 1 || z >= sliceCount - 1)
+    if (
+      x < 0 ||
+      y < 0 ||
+      z < 0 ||
+      x >= columnCount - 1 ||
+      y >= rowCount - 1 ||
+      z >= sliceCount - 1
+    ) {
       return 1;
+    }
     const index = ((z | 0) * rowCount + (y | 0)) * columnCount + (x | 0);
     const near = sampleSlice(index, x - (x | 0), y - (y | 0));
     return (

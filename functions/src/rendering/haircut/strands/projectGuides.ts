@@ -29,11 +29,13 @@ export function projectGuides(
       positions[index * 3] = x;
       positions[index * 3 + 1] = y;
       positions[index * 3 + 2] = z;
-      if (firstVisibleIndex >= 0 || x < 0 || y < 0 || x >= alpha.width || y >= alpha.height)
+      if (firstVisibleIndex >= 0 || x < 0 || y < 0 || x >= alpha.width || y >= alpha.height) {
         continue;
+      }
       const pixelIndex = (y | 0) * alpha.width + (x | 0);
-      if (alpha.data[pixelIndex] < 1 || z < depth.data[pixelIndex] + marginPx)
+      if (alpha.data[pixelIndex] < 1 || z < depth.data[pixelIndex] + marginPx) {
         firstVisibleIndex = index;
+      }
     }
     return {
       positions,

@@ -21,8 +21,9 @@ function sortSegments(
   const binsPerPixel = (DEPTH_BIN_COUNT - 1) / (maxZ - minZ);
   const binStarts = new Int32Array(DEPTH_BIN_COUNT + 1);
   for (let vertex = 0; vertex < vertexCount; vertex++) {
-    if (opacities[vertex] > 0)
+    if (opacities[vertex] > 0) {
       binStarts[(((positions[vertex * 3 + 2] - minZ) * binsPerPixel) | 0) + 1]++;
+    }
   }
   for (let bin = 0; bin < DEPTH_BIN_COUNT; bin++) binStarts[bin + 1] += binStarts[bin];
   const segments = new Float32Array(binStarts[DEPTH_BIN_COUNT] * SEGMENT_STRIDE);
@@ -123,8 +124,9 @@ export function rasterizeStrands(
     if (
       isCovered(segments[offset], segments[offset + 1]) &&
       isCovered(segments[offset + 2], segments[offset + 3])
-    )
+    ) {
       continue;
+    }
     drawSegment(layer, transmittances, occluder, segments, offset);
   }
   return layer;

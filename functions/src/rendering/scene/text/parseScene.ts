@@ -35,8 +35,9 @@ function findTerms<Key extends string>(
       const start = words.findIndex((_, index) =>
         termWords.every((word, offset) => words[index + offset] === word),
       );
-      if (start >= 0 && !isNegated(words, start))
+      if (start >= 0 && !isNegated(words, start)) {
         matches.push({ key, start, end: start + termWords.length });
+      }
     }
   }
   return matches.sort((first, second) => first.start - second.start || second.end - first.end);
@@ -75,11 +76,12 @@ function findLocation(words: string[], colors: TermMatch<string>[]): SceneLocati
 /** Reads a scene description; throws `scene_rejected` or `scene_unsupported`. */
 export function parseScene(description: string): SceneRequest {
   const text = normalizeText(description);
-  if (isSceneForbidden(text))
+  if (isSceneForbidden(text)) {
     throw new ApiError(
       'scene_rejected',
       'params.scene asks for other people, nudity or a public figure',
     );
+  }
   const words = tokenize(text);
   const colors = findTerms(words, COLOR_TERMS).filter(({ end }) => words[end] !== 'sky');
   return {

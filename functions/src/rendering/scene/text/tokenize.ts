@@ -66,8 +66,9 @@ export function normalizeText(text: string): string {
 /** An English word is never corrected, so that "dessert" does not become "desert". */
 function correctWord(word: string): string {
   const singular = SCENE_WORDS.has(word) ? word : pluralize.singular(word);
-  if (isKnownWord(word) || isKnownWord(singular) || word.length < MIN_CORRECTED_LENGTH)
+  if (isKnownWord(word) || isKnownWord(singular) || word.length < MIN_CORRECTED_LENGTH) {
     return singular;
+  }
   const getTypoCount = (candidate: string): number =>
     Math.min(getEditDistance(word, candidate).steps, getEditDistance(singular, candidate).steps);
   const nearest = minBy(

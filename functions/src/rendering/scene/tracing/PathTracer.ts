@@ -1,19 +1,18 @@
 import { vec3 } from 'gl-matrix';
 import { createNoise2D, type NoiseFunction2D } from 'simplex-noise';
 import { computeRgb, getLuminance, type Rgb } from '../../../imaging/color';
-import { lerp, smoothstep } from '../../../imaging/math';
 import type { Random } from '../../../imaging/random';
 import { createVector, movePoint, type Vector3 } from '../../../imaging/vector';
 import {
   type Material,
   mixColors,
-  parseLinearColor,
   type PointLight,
   scaleColor,
   type Solid,
   type World,
 } from '../world/World';
-import { createSky, type GetSkyColor, getSkyGradient, sampleFractalNoise } from './sky';
+import { createGround, type GetGroundMaterial } from './ground';
+import { createSky, type GetSkyColor, getSkyGradient } from './sky';
 import { SolidIndex } from './SolidIndex';
 
 const MAX_DISTANCE_M = 2000;
@@ -25,8 +24,8 @@ const LAMP_WHITE_BALANCE = 0.55;
 const MAX_BOUNCE_RADIANCE: Rgb = [0.7, 0.7, 0.7];
 /** Softens the inverse square law, as the size of a real lamp does. */
 const LAMP_RADIUS_SQUARED_M2 = 0.9;
-const ALBEDO_VARIATION = { solid: 0.14, ground: 0.4 };
-const FOAM_ALBEDO: Rgb = [0.8, 0.83, 0.85];
+const ALBEDO_VARIATION = 0.14;
+
 const UP: Vector3 = [0, 1, 0];
 
 interface Surface extends Material {
@@ -43,7 +42,7 @@ export class PathTracer {
   private readonly noise: NoiseFunction2D;
   private readonly getSkyColor: GetSkyColor;
   private readonly lamps: PointLight[];
-  private readonly waterAlbedo: Rgb;
+  private readonly getGroundMaterial: GetGroundMaterial;
 
   constructor(
     private readonly world: World,
@@ -62,7 +61,7 @@ export class PathTracer {
           LAMP_WHITE_BALANCE,
         ),
       }));
-    this.waterAlbedo = parseLinearColor(world.ground.shore?.waterHex ?? '#000000');
+    this.getGroundMaterial = createGround(world.ground, this.noise);
   }
 
   traceCameraRay(origin: Vector3, direction: Vector3): Rgb {
@@ -92,7 +91,7 @@ export class PathTracer {
     const { albedo, emission } = hit.solid.material;
     const variation = this.noise(0.9 * (position[0] + position[2]), 0.9 * position[1]);
     return {
-      albedo: scaleColor(albedo, 1 + ALBEDO_VARIATION.solid * variation),
+      albedo: scaleColor(albedo, 1 + ALBEDO_VARIATION * variation),
       emission,
       position,
       normal: getSolidNormal(hit.solid, position),
@@ -102,22 +101,7 @@ export class PathTracer {
   }
 
   private getGroundSurface(position: Vector3, distanceM: number): Surface {
-    const { shore } = this.world.ground;
-    const [x, , z] = position;
-    const variation = sampleFractalNoise(this.noise, 0.25 * x, 0.35 * z);
-    let albedo = scaleColor(this.world.ground.albedo, 1 + ALBEDO_VARIATION.ground * variation);
-    let wetness = 0;
-    if (shore) {
-      const offshoreM = z - shore.distanceM + 0.45 * x + 1.2 * variation;
-      const water = scaleColor(this.waterAlbedo, lerp(1.3, 0.45, smoothstep(0, 50, offshoreM)));
-      const breakers =
-        smoothstep(0.25, 0.6, this.noise(0.12 * x, 4 * Math.log(Math.abs(offshoreM) + 2))) *
-        smoothstep(45, 5, offshoreM);
-      const foam = shore.waveHeight * Math.max(breakers, smoothstep(1.2, 0.3, offshoreM));
-      const wetSand = scaleColor(albedo, lerp(1, 0.55, smoothstep(-1.8, -0.8, offshoreM)));
-      albedo = offshoreM < 0 ? wetSand : mixColors(water, FOAM_ALBEDO, foam);
-      wetness = offshoreM < 0 ? 0.6 * smoothstep(-1.8, 0, offshoreM) : 1 - foam;
-    }
+    const { albedo, wetness } = this.getGroundMaterial(position[0], position[2]);
     return { albedo, emission: undefined, position, normal: UP, distanceM, wetness };
   }
 
@@ -145,21 +129,23 @@ export class PathTracer {
     const light = scaleColor(this.world.ambient, 0.5);
     vec3.add(light, light, indirectLight);
     const sunCosine = vec3.dot(normal, sunDirection);
-    if (sunCosine > 0 && !this.solidIndex.findHit(position, sunDirection, MAX_DISTANCE_M, true))
+    if (sunCosine > 0 && !this.solidIndex.findHit(position, sunDirection, MAX_DISTANCE_M, true)) {
       vec3.scaleAndAdd(light, light, sun, sunCosine);
+    }
     for (const lamp of this.lamps) {
       const x = lamp.position[0] - position[0];
       const y = lamp.position[1] - position[1];
       const z = lamp.position[2] - position[2];
       const projection = x * normal[0] + y * normal[1] + z * normal[2];
       const squaredDistance = x * x + y * y + z * z + LAMP_RADIUS_SQUARED_M2;
-      if (projection > 0)
+      if (projection > 0) {
         vec3.scaleAndAdd(
           light,
           light,
           lamp.color,
           (LAMP_GAIN * projection) / (squaredDistance * Math.sqrt(squaredDistance)),
         );
+      }
     }
     vec3.multiply(light, light, albedo);
     if (emission) vec3.add(light, light, emission);

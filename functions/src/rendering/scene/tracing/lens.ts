@@ -45,8 +45,9 @@ export function drawBokeh(
         const weight =
           smoothstep(radiusPx + 1, radiusPx - 1, distancePx) *
           (1 + BOKEH_RIM_GAIN * (distancePx / radiusPx) ** 2);
-        for (let channel = 0; channel < 3; channel++)
+        for (let channel = 0; channel < 3; channel++) {
           channels[channel].data[y * sizePx + x] += weight * color[channel];
+        }
       }
     }
   }

@@ -53,8 +53,9 @@ export function traceScene({ request, mask, seed }: TraceInput): {
       const u = ((index % sizePx) + random.uniform()) / sizePx;
       const v = (Math.floor(index / sizePx) + (sample + random.uniform()) / sampleCount) / sizePx;
       const color = tracer.traceCameraRay(CAMERA_POSITION, getCameraRay(u, v));
-      for (let channel = 0; channel < 3; channel++)
+      for (let channel = 0; channel < 3; channel++) {
         radiance[channel].data[index] += color[channel] / sampleCount;
+      }
     }
   }
   return {

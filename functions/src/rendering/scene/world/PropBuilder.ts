@@ -16,8 +16,6 @@ export interface PropContext {
   random: Random;
 }
 
-export type BuildProp = (builder: PropBuilder) => void;
-
 /** Adds the parts of one prop to a world. Positions are relative to the prop's spot on the ground. */
 export class PropBuilder {
   constructor(

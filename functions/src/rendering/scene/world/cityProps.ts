@@ -39,26 +39,29 @@ function buildShop(builder: PropBuilder): void {
     builder.pickOne([builder.context.accentHex, builder.context.accentHex, '#EFE6D6']),
   );
   if (!areLampsOn(builder)) return;
-  for (const x of [-5.2, -4.4, 4.4, 5.2])
+  for (const x of [-5.2, -4.4, 4.4, 5.2]) {
     builder.addLight(
       [x, builder.getUniform(1.5, 7), builder.getUniform(-3, 3)],
       builder.pickOne([...SIGN_HEXES, builder.context.accentHex]),
       0.5,
     );
+  }
 }
 
 function buildTower(builder: PropBuilder): void {
   const [width, height] = [builder.getUniform(7, 14), 4 + 48 * builder.getUniform(0, 1) ** 2.5];
   builder.addBox([0, 0, 0], [width, height, width], builder.pickOne(TOWER_HEXES));
-  for (let y = 2; y < height - 2; y += 4.5)
+  for (let y = 2; y < height - 2; y += 4.5) {
     addWindow(builder, [0, y, 0], [width * 0.8, 1.6, width + 0.1]);
+  }
   if (!areLampsOn(builder)) return;
-  for (let count = 0; count < 3; count++)
+  for (let count = 0; count < 3; count++) {
     builder.addLight(
       [builder.getUniform(-0.5, 0.5) * width, builder.getUniform(0.1, 1) * height, -width],
       builder.pickOne(SIGN_HEXES.slice(1)),
       0.35,
     );
+  }
 }
 
 function buildStreetLamp(builder: PropBuilder): void {
@@ -71,18 +74,20 @@ function buildCar(builder: PropBuilder): void {
   builder.addBox([0, 0.25, 0], [1.75, 0.7, 4.2], builder.pickOne(CAR_HEXES));
   builder.addBox([0, 0.95, 0.2], [1.5, 0.5, 2.3], GLASS_HEX);
   const lightHex = builder.pickOne(['#FF3B2A', '#FFF0D0']);
-  for (const x of [-0.65, 0.65])
+  for (const x of [-0.65, 0.65]) {
     builder.addLight([x, 0.8, -2.3], lightHex, areLampsOn(builder) ? 0.9 : 0.15);
+  }
 }
 
 function buildStringLights(builder: PropBuilder): void {
   const slant = builder.getUniform(-0.35, 0.35);
-  for (let x = -5; x <= 5; x += 0.5)
+  for (let x = -5; x <= 5; x += 0.5) {
     builder.addLight(
       [x, 3.05 - 0.4 * Math.abs(Math.cos(x * 0.55 + slant)), slant * x],
       WARM_LIGHT_HEX,
       0.7,
     );
+  }
 }
 
 function buildRailing(builder: PropBuilder): void {

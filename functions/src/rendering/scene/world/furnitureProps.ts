@@ -9,8 +9,9 @@ const LINEN_HEX = '#F0EBE2';
 function addChair(builder: PropBuilder, x: number, z: number, hex: string): void {
   builder.addBox([x, 0.42, z], [0.44, 0.07, 0.44], hex);
   builder.addBox([x, 0.55, z + 0.2], [0.44, 0.42, 0.06], hex);
-  for (const side of [-0.19, 0.19])
+  for (const side of [-0.19, 0.19]) {
     builder.addBox([x + side, 0, z], [0.04, 0.42, 0.04], DARK_METAL_HEX);
+  }
 }
 
 function addShelf(
@@ -61,8 +62,9 @@ function buildCounter(builder: PropBuilder): void {
 function buildBookcase(builder: PropBuilder): void {
   builder.addBox([0, 0, 0.2], [1.7, 3.1, 0.05], '#3A2818');
   for (const x of [-0.85, 0.85]) builder.addBox([x, 0, 0], [0.08, 3.1, 0.42], WOOD_HEXES[1]);
-  for (let y = 0.15; y < 3; y += 0.44)
+  for (let y = 0.15; y < 3; y += 0.44) {
     addShelf(builder, [0, y, 0], 1.7, [...BOOK_HEXES, builder.context.accentHex], 0.11);
+  }
 }
 
 function buildDesk(builder: PropBuilder): void {

@@ -32,12 +32,13 @@ function buildTree(builder: PropBuilder): void {
       LEAF_HEXES[season],
     );
     const isSunlit = time !== 'night' && weather === 'clear';
-    if (isSunlit && bough < 3)
+    if (isSunlit && bough < 3) {
       builder.addLight(
         [center[0], center[1], center[2] - 2],
         builder.pickOne([...LEAF_HEXES[season], '#FFF6DC']),
         0.22,
       );
+    }
   }
 }
 
@@ -107,8 +108,9 @@ function buildRocks(builder: PropBuilder): void {
 }
 
 function buildFootpath(builder: PropBuilder): void {
-  for (let z = 0; z < 50; z++)
+  for (let z = 0; z < 50; z++) {
     builder.addBox([0.004 * z * z + 0.15 * z, 0, z], [2.4, 0.02, 1], '#CDBDA2');
+  }
 }
 
 export const NATURE_PROPS = {
