@@ -31,7 +31,7 @@ export async function checkGarment(
   palette: Palette,
   correctedCategory?: GarmentCategory,
 ): Promise<WardrobeCheck> {
-  const garment = await extractGarment(photo);
+  const garment = await extractGarment(photo, correctedCategory);
   const category =
     correctedCategory ?? (garment.source === 'worn' ? 'outfit' : classifyGarment(garment));
   const colors = findDominantColors(photo, garment.mask).map(color => ({

@@ -5,10 +5,10 @@ import { computePlane, type Plane } from '../imaging/image';
 import { getMaskBox } from '../imaging/morphology';
 import { cropPlane, padPlane, resizePlane } from '../imaging/resample';
 import { findGap, getRowRuns } from '../imaging/runs';
-import { type LinearClassifier, predictClasses } from '../vision/linearClassifier';
-import categoryModel from './categoryModel.json';
+import { predictClasses, type Prediction } from '../vision/linearClassifier';
 import { poolFeatures } from './cutout/locateGarment';
-import type { LooseGarment } from './extractGarment';
+import type { LooseGarment } from './Garment';
+import { GARMENT_MODEL, type SleeveLength } from './garmentModel';
 
 /** The collar, the middle and the hem, as fractions of the garment's height. */
 const BAND_CENTERS = [0.1, 0.5, 0.9];
@@ -25,25 +25,34 @@ const MIN_SPLIT_ROW_FRACTION = 0.4;
 /** Where a gap between straps or legs lies, as fractions of the garment's height and width. */
 const GAP = { strapLevels: [0.1, 0.3], legLevels: [0.6, 1], maxOffset: 0.15 } as const;
 
-export function classifyGarment(
-  garment: LooseGarment,
-  classifier = categoryModel as LinearClassifier<GarmentCategory>,
-): GarmentCategory {
-  const [{ label }] = predictClasses(classifier, getCategoryFeatures(garment));
+export function classifyGarment(garment: LooseGarment, model = GARMENT_MODEL): GarmentCategory {
+  const [{ label }] = predictClasses(model.category, getCategoryFeatures(garment));
   return correctByProportions(label, garment);
 }
 
+/** For a home photo of a top with sleeves, which may be folded or hang against the torso. */
+export function classifySleeveLength(
+  garment: LooseGarment,
+  model = GARMENT_MODEL,
+): Prediction<SleeveLength> {
+  return predictClasses(model.sleeveLength, getCategoryFeatures(garment))[0];
+}
+
+/** Returns how much each cell of the feature map counts toward the garment's features. */
+export function getCellWeights({ mask, featureMap: { cellCount } }: LooseGarment): Plane {
+  const coverage = resizePlane(mask, { width: cellCount, height: cellCount });
+  return computePlane(coverage, cell => Math.sqrt(coverage.data[cell]) + SURFACE_WEIGHT);
+}
+
 /** The silhouette, followed by the MobileNet activations of three horizontal bands of the garment. */
-export function getCategoryFeatures({ mask, featureMap }: LooseGarment): number[] {
+export function getCategoryFeatures(garment: LooseGarment): number[] {
+  const { mask, featureMap } = garment;
   const box = getMaskBox(mask);
-  const coverage = resizePlane(mask, { width: featureMap.cellCount, height: featureMap.cellCount });
+  const cellWeights = getCellWeights(garment);
   const activations = BAND_CENTERS.flatMap(center => {
-    const weights = computePlane(coverage, (cell, _column, row) => {
-      const level = (((row + 0.5) * mask.height) / coverage.height - box.top) / box.height;
-      return (
-        (Math.sqrt(coverage.data[cell]) + SURFACE_WEIGHT) *
-        Math.exp(-0.5 * ((level - center) / BAND_SIGMA) ** 2)
-      );
+    const weights = computePlane(cellWeights, (cell, _column, row) => {
+      const level = (((row + 0.5) * mask.height) / cellWeights.height - box.top) / box.height;
+      return cellWeights.data[cell] * Math.exp(-0.5 * ((level - center) / BAND_SIGMA) ** 2);
     });
     return poolFeatures(featureMap, weights.data).map(Math.sqrt);
   });

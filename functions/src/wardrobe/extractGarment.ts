@@ -1,37 +1,36 @@
+import type { GarmentCategory } from '../../../contract/analyze';
 import { ApiError } from '../../../contract/errors';
-import type { Plane, RgbImage } from '../imaging/image';
+import type { RgbImage } from '../imaging/image';
 import { sumPlane } from '../imaging/planeArithmetic';
 import { resizeImage, scaleSize } from '../imaging/resample';
 import { findBodyPose, hasVisibleSkin } from '../vision/bodyPose';
 import { type FeatureMap, getFeatureMap } from '../vision/mobileNet';
 import { MASK_MODEL_SIZE, type PartMasks, segmentParts } from '../vision/partMasks';
-import { detectPose, type Pose } from '../vision/pose';
+import { detectPose } from '../vision/pose';
 import { cutOutFromBackdrop } from './cutout/cutOutFromBackdrop';
 import { cutOutFromScene } from './cutout/cutOutFromScene';
 import { locateGarment } from './cutout/locateGarment';
+import type { Garment, LooseGarment } from './Garment';
+import { resemblesGarment } from './resemblesGarment';
 
 export const GARMENT_LONG_SIDE_PX = 640;
 
 const MIN_AREA_FRACTION = 0.02;
 
-/** A garment that lies flat or hangs. `mask` covers the whole photo, at any resolution. */
-export interface LooseGarment {
-  source: 'productShot' | 'homePhoto';
-  mask: Plane;
-  featureMap: FeatureMap;
+/** Finds the clothes in `photo`, or throws `no_garment`. A `statedCategory` confirms that there are some. */
+export async function extractGarment(
+  photo: RgbImage,
+  statedCategory?: GarmentCategory,
+): Promise<Garment> {
+  const garment = await cutOutSubject(photo);
+  if (!statedCategory && garment.source !== 'worn' && !resemblesGarment(garment)) {
+    throw new ApiError('no_garment', "the photo's subject does not resemble a garment");
+  }
+  return garment;
 }
 
-export interface WornGarment {
-  source: 'worn';
-  mask: Plane;
-  masks: PartMasks;
-  pose: Pose;
-}
-
-export type Garment = LooseGarment | WornGarment;
-
-/** Finds the clothes in `photo`, or throws `no_garment`. */
-export async function extractGarment(photo: RgbImage): Promise<Garment> {
+/** Cuts out a person's clothes or else the main object, and throws `no_garment` without either. */
+export async function cutOutSubject(photo: RgbImage): Promise<Garment> {
   const [featureMap, masks] = await Promise.all([
     getFeatureMap(photo),
     segmentParts(photo, MASK_MODEL_SIZE),
@@ -48,7 +47,7 @@ export async function extractGarment(photo: RgbImage): Promise<Garment> {
   return garment;
 }
 
-export function cutOutLooseGarment(
+function cutOutLooseGarment(
   photo: RgbImage,
   masks: PartMasks,
   featureMap: FeatureMap,
@@ -59,11 +58,10 @@ export function cutOutLooseGarment(
       scaleSize(photo, Math.min(1, GARMENT_LONG_SIDE_PX / Math.max(photo.width, photo.height))),
     ),
   );
-  return productMask
-    ? { source: 'productShot', mask: productMask, featureMap }
-    : {
-        source: 'homePhoto',
-        mask: cutOutFromScene(photo, locateGarment(featureMap), masks),
-        featureMap,
-      };
+  return {
+    source: productMask ? 'productShot' : 'homePhoto',
+    mask: productMask ?? cutOutFromScene(photo, locateGarment(featureMap), masks),
+    masks: { clothes: masks.clothes },
+    featureMap,
+  };
 }

@@ -42,8 +42,9 @@ interface Sample {
 /** Returns up to three colors of the area of `mask`, largest first. */
 export function findDominantColors(photo: RgbImage, mask: Plane): GarmentColor[] {
   const samples = sampleGarment(photo, mask);
-  if (samples.length < CLUSTER_COUNT)
+  if (samples.length < CLUSTER_COUNT) {
     throw new ApiError('no_garment', 'the garment is too thin to sample');
+  }
   const dyes: Sample[][] = [];
   for (const cluster of sortBySize(clusterSamples(samples))) {
     const lab = compressLightness(getLitColor(cluster));

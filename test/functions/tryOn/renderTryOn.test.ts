@@ -5,6 +5,7 @@ import { getPixel } from '../../../functions/src/imaging/color';
 import { getCentroid } from '../../../functions/src/imaging/geometry';
 import { erodeMask } from '../../../functions/src/imaging/morphology';
 import { sampleMaskIndices } from '../../../functions/src/imaging/planeArithmetic';
+import { cropImage } from '../../../functions/src/imaging/resample';
 import { renderTryOn } from '../../../functions/src/rendering/tryOn/renderTryOn';
 import { localSafetyCheck } from '../../../functions/src/safety/localSafetyCheck';
 import { JOINT } from '../../../functions/src/vision/pose';
@@ -75,6 +76,20 @@ test('a top is taken from a photo of someone who wears it', async () => {
     'chest',
     'upperArm',
   ]);
+});
+
+test('trousers are refused with body_out_of_frame when the photo ends at the hips', async () => {
+  const { sourcePose } = await renderGarment('top');
+  const height = Math.round(sourcePose.landmarks[leftHip].y);
+  const input = {
+    photo: cropImage(photo, { left: 0, top: 0, width: photo.width, height }),
+    garmentPhoto: await decode(createGarmentPhoto('trousers')),
+    seed: 1,
+  };
+  await expect(renderTryOn(input)).rejects.toMatchObject({
+    code: 'body_out_of_frame',
+    message: expect.stringContaining('hips'),
+  });
 });
 
 test('equal inputs give equal pixels', async () => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { analyzePhoto } from '../../../functions/src/analysis/analyzePhoto';
@@ -23,6 +24,17 @@ async function addUnevenLight(photo) {
     .toBuffer();
 }
 
+/** A leafy plant on a plain backdrop, which is cut out as cleanly as a garment. */
+function createPlantPhoto() {
+  const leaves = range(40).map(
+    index => `<ellipse cx="${330 + 5 * index}" cy="400" rx="46" ry="17" stroke="#12300f" stroke-width="3"
+      fill="hsl(${85 + index}, 55%, ${22 + ((7 * index) % 25)}%)" transform="rotate(${137.5 * index} 300 400)"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800">
+    <rect width="600" height="800" fill="#f4f2ee"/>${leaves.join('')}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
 test.each([
   [TERRACOTTA, 'suits'],
   [GRAY, 'neutral'],
@@ -37,6 +49,10 @@ test.each(['top', 'dress', 'trousers', 'skirt'])('the category %s is detected', 
 
 test('the user’s correction replaces the detected category', async () => {
   expect((await checkPhoto(createGarmentPhoto('top'), 'outerwear')).category).toBe('outerwear');
+});
+
+test('an object that is not recognized is checked once the user states its category', async () => {
+  expect((await checkPhoto(createPlantPhoto(), 'accessory')).category).toBe('accessory');
 });
 
 test.each([
@@ -65,6 +81,7 @@ test('a worn outfit is judged by its clothes, not by the skin', async () => {
 test.each([
   ['a flat wall', () => createBlankPhoto(600, 800)],
   ['an unevenly lit wall', () => addUnevenLight(createBlankPhoto(600, 800))],
+  ['a plant', createPlantPhoto],
 ])('%s is refused with no_garment', async (_description, createPhoto) => {
   await expect(checkPhoto(createPhoto())).rejects.toMatchObject({ code: 'no_garment' });
 });

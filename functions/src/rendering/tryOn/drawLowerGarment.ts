@@ -1,7 +1,10 @@
+import { ApiError } from '../../../../contract/errors';
 import { computePlane } from '../../imaging/image';
 import { clamp } from '../../imaging/math';
 import { dilateMask } from '../../imaging/morphology';
 import { getAnkleY, getLowerLegSections } from './body/bodyRegions';
+import { getLevelY } from './body/Figure';
+import { CROTCH_LEVEL } from './body/measureTorso';
 import { drawTights, needsTights } from './draw/drawTights';
 import { eraseClothes } from './draw/eraseClothes';
 import { type Canvas, drawLayer, restorePhoto } from './draw/Layer';
@@ -14,6 +17,12 @@ const SHADOW_STRENGTH = 0.3;
 
 export function drawLowerGarment(canvas: Canvas, pattern: LowerPattern): void {
   const { body } = canvas;
+  if (getLevelY(body, CROTCH_LEVEL) > body.image.height) {
+    throw new ApiError(
+      'body_out_of_frame',
+      `photo must show the hips for the category ${pattern.kind}`,
+    );
+  }
   const { meshes, waistY, hemY, scale } = fitLowerGarment(body, pattern);
   const topHemYs = Array.from(
     { length: body.image.width },

@@ -59,8 +59,9 @@ export function drawUpperGarment(canvas: Canvas, pattern: UpperPattern): void {
   );
   restoreArms(canvas, isLayered ? undefined : sleeves.map(({ reach }) => reach));
   uncoveredArms.forEach(arm => drawBareArm(canvas, arm, 'armpit'));
-  for (const { mesh } of sleeves)
+  for (const { mesh } of sleeves) {
     drawLayer(canvas, rasterizeMeshes(canvas, [mesh], fabric), SHADOW_STRENGTH.sleeve);
+  }
 }
 
 function wouldUncoverSkin(body: Body, { texture }: UpperPattern, torso: Mesh): boolean {

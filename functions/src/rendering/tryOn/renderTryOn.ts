@@ -33,7 +33,8 @@ export async function renderTryOn({
 }: TryOnInput): Promise<Rendering> {
   const random = createRandom(seed);
   const { body, box } = await detectBody(photo);
-  const pattern = createPattern(garmentPhoto, await extractGarment(garmentPhoto), category, random);
+  const garment = await extractGarment(garmentPhoto, category);
+  const pattern = createPattern(garmentPhoto, garment, category, random);
   return {
     image: pasteImage(photo, dressBody(body, pattern, random), box),
     source: photo,

@@ -19,8 +19,9 @@ export function poolFeatures(
   let totalWeight = Number.EPSILON;
   for (let cell = 0; cell < weights.length; cell++) {
     totalWeight += weights[cell];
-    for (let channel = 0; channel < channelCount; channel++)
+    for (let channel = 0; channel < channelCount; channel++) {
       sums[channel] += weights[cell] * data[cell * channelCount + channel];
+    }
   }
   return sums.map(sum => sum / totalWeight);
 }
@@ -62,7 +63,7 @@ export function locateGarment(featureMap: FeatureMap): Plane {
   });
 }
 
-function getCosine(first: number[], second: number[]): number {
+export function getCosine(first: number[], second: number[]): number {
   return (
     getDotProduct(first, second) /
     Math.sqrt(getDotProduct(first, first) * getDotProduct(second, second))

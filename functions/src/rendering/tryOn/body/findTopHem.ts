@@ -7,6 +7,7 @@ import {
   interpolateSeries,
   smoothSeries,
 } from '../../../imaging/series';
+import { createColorHistogram, getColorBin } from '../colorHistogram';
 import type { Outline } from '../outline';
 import { type Figure, getLevelY } from './Figure';
 
@@ -17,8 +18,6 @@ const MIDRIFF_LEVELS = [0.5, 0.9];
 const SEARCH_LEVELS = [0.4, 1.35];
 
 const COLUMN_COUNT = 40;
-const LEVELS_PER_BIN = 22;
-const BIN_COUNT = Math.ceil(256 / LEVELS_PER_BIN);
 /** The total variation distance between the two color histograms, below which they are one garment. */
 const MIN_COLOR_SEPARATION = 0.6;
 /** In torso lengths. */
@@ -49,19 +48,11 @@ export function findTopHem(
     const [startY, endY] = levels.map(level => Math.round(getLevelY(figure, level)));
     return range(Math.min(startY, image.height - 20), Math.min(endY, image.height));
   };
-  const getBin = (index: number): number =>
-    [0, 1, 2].reduce(
-      (bin, channel) =>
-        bin * BIN_COUNT + Math.floor(image.data[index * 3 + channel] / LEVELS_PER_BIN),
-      0,
-    );
   const [topHistogram, bottomHistogram] = [TOP_SAMPLE_LEVELS, BOTTOM_SAMPLE_LEVELS].map(levels => {
     const indices = getRows(levels)
       .flatMap(y => xs.map(x => y * image.width + x))
       .filter(index => masks.clothes.data[index] > 0.5);
-    const histogram = new Array<number>(BIN_COUNT ** 3).fill(0);
-    for (const index of indices) histogram[getBin(index)] += 1 / indices.length;
-    return histogram;
+    return createColorHistogram(image, indices);
   });
 
   const separation =
@@ -78,10 +69,8 @@ export function findTopHem(
     if (armMask.data[index] > 0.5) return 0;
     if (masks.bodySkin.data[index] > 0.5) return 1;
     if (hasBareMidriff) return MIDRIFF_CLOTHES_EVIDENCE;
-    const [top, bottom] = [
-      topHistogram[getBin(index)],
-      bottomHistogram[getBin(index)] + UNSEEN_COLOR_SHARE,
-    ];
+    const bin = getColorBin(image, index);
+    const [top, bottom] = [topHistogram[bin], bottomHistogram[bin] + UNSEEN_COLOR_SHARE];
     return (masks.clothes.data[index] * (top - bottom)) / (top + bottom + 2 * UNSEEN_COLOR_SHARE);
   };
   const splitScores = xs.map(x => {

@@ -85,8 +85,9 @@ function findTorsoEdge(figure: Figure, armMask: Plane, level: number, side: Side
     silhouettePx++
   ) {
     const isContiguous = silhouettePx - visiblePx < HIDDEN_EDGE.maxGap * typicalPx;
-    if (isContiguous && samplePlane(armMask, x + side * silhouettePx, y) < 0.5)
+    if (isContiguous && samplePlane(armMask, x + side * silhouettePx, y) < 0.5) {
       visiblePx = silhouettePx;
+    }
   }
   // Behind an arm, the edge lies between the last visible pixel and the silhouette.
   return (

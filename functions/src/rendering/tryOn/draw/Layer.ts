@@ -72,8 +72,9 @@ function castShadow(
       const index = (box.top + y) * image.width + box.left + x;
       const darkening = strength * receiver.data[index] * shadow[(y - offsetPx) * box.width + x];
       if (darkening === 0) continue;
-      for (let offset = index * 3; offset < index * 3 + 3; offset++)
+      for (let offset = index * 3; offset < index * 3 + 3; offset++) {
         image.data[offset] *= 1 - darkening;
+      }
     }
   }
 }

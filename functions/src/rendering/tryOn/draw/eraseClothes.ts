@@ -54,8 +54,9 @@ export function eraseClothes(
     if (
       proximity[index] < FRINGE_RANGE[0] ||
       !isErased(index, index % image.width, Math.floor(index / image.width))
-    )
+    ) {
       continue;
+    }
     hole.data[index] =
       smoothstep(...FRINGE_RANGE, proximity[index]) *
       smoothstep(...ERASABLE_RANGE, clothes.data[index] + background.data[index]);

@@ -136,8 +136,9 @@ export function fitLowerGarment(body: Body, pattern: LowerPattern): FittedLowerG
 }
 
 function getHemY(body: Body, { kind, length }: LowerPattern, waistY: number): number {
-  if (kind !== 'trousers')
+  if (kind !== 'trousers') {
     return extendOverOldSkirt(body, waistY + length * body.torsoLengthPx, length);
+  }
   return getAnkleY(body) + ANKLE_OVERLAP * body.torsoLengthPx;
 }
 

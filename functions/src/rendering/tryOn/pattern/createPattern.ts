@@ -2,10 +2,12 @@ import type { GarmentCategory } from '../../../../../contract/analyze';
 import { ApiError } from '../../../../../contract/errors';
 import type { RgbImage } from '../../../imaging/image';
 import type { Random } from '../../../imaging/random';
-import { classifyGarment } from '../../../wardrobe/classifyGarment';
-import type { Garment, WornGarment } from '../../../wardrobe/extractGarment';
+import { classifyGarment, classifySleeveLength } from '../../../wardrobe/classifyGarment';
+import type { Garment, WornGarment } from '../../../wardrobe/Garment';
 import { type Body, measureBody } from '../body/Body';
 import { createFigure } from '../body/Figure';
+import { clearLegGap } from './clearLegGap';
+import { isWearingDress } from './isWearingDress';
 import { isLowerKind, type Pattern } from './Pattern';
 import { straightenGarment } from './straightenGarment';
 import { traceLowerPattern } from './traceLowerPattern';
@@ -22,13 +24,24 @@ export function createPattern(
   const requestedKind = category && getPatternKind(category);
   if (garment.source === 'worn') {
     const model = measureModel(photo, garment);
-    return traceWornPattern(model, requestedKind ?? (model.getTopHemY ? 'top' : 'dress'), random);
+    return traceWornPattern(
+      model,
+      requestedKind ?? (isWearingDress(model) ? 'dress' : 'top'),
+      random,
+    );
   }
   const kind = requestedKind ?? getPatternKind(classifyGarment(garment)) ?? 'top';
   const flatGarment = straightenGarment(photo, garment);
-  return isLowerKind(kind)
-    ? traceLowerPattern(flatGarment, kind)
-    : traceUpperPattern(flatGarment, kind);
+  const isHomePhoto = garment.source === 'homePhoto';
+  if (isLowerKind(kind)) {
+    return traceLowerPattern(
+      isHomePhoto && kind !== 'skirt' ? clearLegGap(flatGarment) : flatGarment,
+      kind,
+    );
+  }
+  const sleevePrediction =
+    isHomePhoto && kind !== 'dress' ? classifySleeveLength(garment) : undefined;
+  return traceUpperPattern(flatGarment, kind, sleevePrediction);
 }
 
 function getPatternKind(category: GarmentCategory): Pattern['kind'] | undefined {

@@ -1,25 +1,21 @@
-import { maxBy, meanBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { ApiError } from '../../../../../contract/errors';
 import { upsampleMasks } from '../../../imaging/bilateralUpsample';
 import { keepLargeComponents } from '../../../imaging/components';
-import { getCentroid, mapSquarePoint, type RotatedSquare } from '../../../imaging/geometry';
+import { mapSquarePoint, type RotatedSquare } from '../../../imaging/geometry';
 import { computePlane, type Plane, type RgbImage, samplePlane } from '../../../imaging/image';
 import { getMaskBox } from '../../../imaging/morphology';
-import { invertMask, sampleMaskIndices } from '../../../imaging/planeArithmetic';
+import { invertMask } from '../../../imaging/planeArithmetic';
 import { movePoint } from '../../../imaging/polyline';
 import { extractSquare, resizePlane, scaleSize } from '../../../imaging/resample';
 import { getRowRuns, type Span } from '../../../imaging/runs';
-import { getLinearSpace } from '../../../imaging/series';
-import type { LooseGarment } from '../../../wardrobe/extractGarment';
+import { findSymmetryAxis } from '../../../wardrobe/findSymmetryAxis';
+import type { LooseGarment } from '../../../wardrobe/Garment';
 import { createTexture } from './createTexture';
 import type { Texture } from './Pattern';
 
 const TEXTURE_SIZE_PX = 704;
 const MARGIN_SCALE = 1.14;
-const SAMPLE_COUNT = 1200;
-const TILTS_RAD = getLinearSpace(-0.3, 0.3, 25);
-/** The symmetry that a tilt of one radian must gain; a square garment has several axes. */
-const TILT_PENALTY = 0.08;
 const MIN_SYMMETRY = 0.78;
 
 /** An upright garment, centered on its axis of symmetry. */
@@ -63,10 +59,14 @@ export function straightenGarment(photo: RgbImage, { source, mask }: LooseGarmen
   const fineMask = isSharp
     ? resizePlane(uprightMask, image)
     : upsampleMasks(image, [uprightMask, invertMask(uprightMask)])[0];
-  const texture = createTexture(image, keepLargeComponents(fineMask));
-  const { top, height } = getMaskBox(texture.alpha);
-  const rows = range(image.height).map(y => getRowRuns(texture.alpha, y));
-  return { source, texture, rows, centerX: image.width / 2, topY: top, bottomY: top + height - 1 };
+  return createFlatGarment(source, createTexture(image, keepLargeComponents(fineMask)));
+}
+
+export function createFlatGarment(source: FlatGarment['source'], texture: Texture): FlatGarment {
+  const { alpha } = texture;
+  const { top, height } = getMaskBox(alpha);
+  const rows = range(alpha.height).map(y => getRowRuns(alpha, y));
+  return { source, texture, rows, centerX: alpha.width / 2, topY: top, bottomY: top + height - 1 };
 }
 
 /** Returns the extent of row `y`; it is the axis alone if the row is empty. */
@@ -76,27 +76,7 @@ export function getRowExtent({ rows, centerX }: FlatGarment, y: number): Span {
 }
 
 function findUprightSquare(mask: Plane): RotatedSquare {
-  const points = sampleMaskIndices(mask, SAMPLE_COUNT).map(index => ({
-    x: index % mask.width,
-    y: Math.floor(index / mask.width),
-  }));
-  const centroid = getCentroid(points);
-  const candidates = TILTS_RAD.map(angleRad => {
-    const across = { x: Math.cos(angleRad), y: Math.sin(angleRad) };
-    const symmetry = meanBy(points, point => {
-      const { x, y } = movePoint(
-        point,
-        across,
-        -2 * ((point.x - centroid.x) * across.x + (point.y - centroid.y) * across.y),
-      );
-      return samplePlane(mask, x, y);
-    });
-    return { angleRad, symmetry };
-  });
-  const { angleRad, symmetry } = maxBy(
-    candidates,
-    candidate => candidate.symmetry - TILT_PENALTY * Math.abs(candidate.angleRad),
-  )!;
+  const { centroid, angleRad, symmetry } = findSymmetryAxis(mask);
   if (symmetry < MIN_SYMMETRY) {
     throw new ApiError(
       'no_garment',

@@ -35,8 +35,9 @@ export function traceShoulders(
     }
     // The top edge, continued under a collar or a hood where it rises too steeply.
     const maxRisePx = getDropPx(positions[1], SHOULDER_DROP.max);
-    for (let index = topYs.length - 4; index >= 0; index--)
+    for (let index = topYs.length - 4; index >= 0; index--) {
       topYs[index] = clamp(topYs[index], topYs[index + 1] - maxRisePx, topYs[index + 1]);
+    }
     return smoothSeries(topYs, 0.7);
   });
   const allPositions = [...positions.map(position => -position).reverse(), ...positions];

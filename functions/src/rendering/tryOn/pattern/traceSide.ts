@@ -9,6 +9,7 @@ const MIN_ARMHOLE_DEPTH = 0.05;
 const STRAP_DEPTH = 0.22;
 const ARMPIT_DEPTH = { min: 0.6, max: 1.9 };
 const MIN_SEAM_EXTENT = 0.3;
+const MIN_GAP_DEPTH = 0.8;
 /** The top and the bottom of a garment, as fractions of its height, hold no cuff above the hem. */
 const CUFF_SEARCH_RANGE = [0.12, 0.9];
 
@@ -32,7 +33,8 @@ export interface SideTrace {
   armholeRow: number | null;
 }
 
-export function traceSide(garment: FlatGarment, side: Side): SideTrace {
+/** A step in the silhouette above `minCuffLevel` of the height is not taken for a cuff. */
+export function traceSide(garment: FlatGarment, side: Side, minCuffLevel = 0): SideTrace {
   const { rows, centerX, topY, bottomY } = garment;
   const ys = range(topY, bottomY + 1);
   const extents = applyMedianFilter(
@@ -45,21 +47,31 @@ export function traceSide(garment: FlatGarment, side: Side): SideTrace {
     return run ? side * (getEdge(run, side) - centerX) : 0;
   });
   const [firstRow, lastRow] = CUFF_SEARCH_RANGE.map(fraction => Math.round(fraction * ys.length));
+  // A gap above the armpit is the opening between a hanger and the neckline.
+  const minGapRow = Math.min(MIN_GAP_DEPTH * unitPx, SLEEVE_GAP.minLevel * ys.length);
   const isGapRow = (row: number): boolean =>
-    row > firstRow &&
+    row > Math.max(firstRow, minGapRow) &&
     centralExtents[row] > MIN_SEAM_EXTENT * unitPx &&
     extents[row] - centralExtents[row] > CUFF_STEP.minDepth * unitPx;
   const gapRows = range(lastRow).filter(isGapRow);
 
-  const step = findCuffStep(extents, firstRow, lastRow, unitPx);
+  const step = findCuffStep(
+    extents,
+    Math.max(firstRow, Math.round(minCuffLevel * ys.length)),
+    lastRow,
+    unitPx,
+  );
   const hangsToHem =
     gapRows.length > SLEEVE_GAP.minHeight * ys.length &&
     median(gapRows) > SLEEVE_GAP.minLevel * ys.length;
   const cuffRow = step?.cuffRow ?? (hangsToHem ? findLowestCorner(extents) : null);
   return {
     extents,
+    // A gap that is confined to the hem is a notch in it.
     seams: centralExtents.map((extent, row) =>
-      isGapRow(row) || (step && row >= step.endRow && extent > 0) ? extent : null,
+      (isGapRow(row) && gapRows.length > 0) || (step && row >= step.endRow && extent > 0)
+        ? extent
+        : null,
     ),
     cuffRow,
     armholeRow: findArmhole(extents, unitPx),

@@ -3,6 +3,8 @@ import { getDistance } from '../../../imaging/geometry';
 import type { Plane } from '../../../imaging/image';
 import { clamp } from '../../../imaging/math';
 import { applyMedianFilter, fillSeriesGaps, getLinearSpace } from '../../../imaging/series';
+import type { Prediction } from '../../../vision/linearClassifier';
+import type { SleeveLength } from '../../../wardrobe/garmentModel';
 import { createOutline, createSpan, type Outline, SIDES } from '../outline';
 import { cutNeckline } from './cutNeckline';
 import type { UpperPattern } from './Pattern';
@@ -10,6 +12,7 @@ import type { FlatGarment } from './straightenGarment';
 import { traceShoulders } from './traceShoulders';
 import { findLowestCorner, type SideTrace, traceSide } from './traceSide';
 import { traceSleeve } from './traceSleeve';
+import { trimHood } from './trimHood';
 
 /** A garment's chest width in torso lengths: narrower on a shop's mannequin than lying flat. */
 const CHEST_WIDTH = {
@@ -25,7 +28,8 @@ const MIN_FULL_SLEEVE_REACH = { top: 0.71, dress: 0.71, outerwear: 0.25 };
 /** Of two sleeves that differ by more than this, the longer has been confused with the hem. */
 const MAX_CUFF_ROW_RATIO = 1.4;
 // As fractions of the garment's height.
-const CUFF_LEVEL = { maxShort: 0.3, maxDifference: 0.12 };
+const CUFF_LEVEL = { maxShort: 0.3, typicalShort: 0.36, minLong: 0.45, maxDifference: 0.12 };
+const MIN_FOLDED_SLEEVE_PROBABILITY = 0.6;
 const MIN_SLEEVED_HALF_WIDTH = 0.3;
 
 /** A mannequin shapes a narrow waist; a flat garment hangs straight from the chest. */
@@ -47,9 +51,20 @@ const MAX_CHEST_FRACTION = { corner: 0.95, silhouette: 0.88 };
 const SHOULDER_CORNER_SLOPE = 1.4;
 const MID_ARMHOLE_LEVEL = 0.6;
 
-export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind']): UpperPattern {
-  const traces = SIDES.map(side => traceSide(garment, side));
-  const hasSleeves = detectSleeves(traces, kind);
+export function traceUpperPattern(
+  wholeGarment: FlatGarment,
+  kind: UpperPattern['kind'],
+  sleevePrediction?: Prediction<SleeveLength>,
+): UpperPattern {
+  const canHaveHood = kind === 'outerwear' || sleevePrediction?.label === 'long';
+  const garment = canHaveHood ? trimHood(wholeGarment) : wholeGarment;
+  const silhouetteTraces = SIDES.map(side => traceSide(garment, side));
+  const assumedLength = sleevePrediction && assumeSleeveLength(silhouetteTraces, sleevePrediction);
+  const traces =
+    assumedLength === 'long' && !hasLevelCuffs(silhouetteTraces)
+      ? SIDES.map(side => traceSide(garment, side, CUFF_LEVEL.minLong))
+      : silhouetteTraces;
+  const hasSleeves = detectSleeves(traces, kind, assumedLength);
   const chestHalfWidthPx = hasSleeves
     ? measureSleevedChest(traces, MAX_CHEST_TO_WAIST_RATIO[garment.source])
     : measureSleevelessChest(traces);
@@ -66,7 +81,9 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
   const sleeves = (hasSleeves ? SIDES : []).map((side, index) => {
     const { extents, cuffRow } = traces[index];
     const endRow = Math.min(
-      cuffRow ?? traces[1 - index].cuffRow ?? findLowestCorner(extents),
+      cuffRow ??
+        traces[1 - index].cuffRow ??
+        estimateCuffRow(extents, kind === 'top' && assumedLength === 'short'),
       MAX_CUFF_ROW_RATIO * (traces[1 - index].cuffRow ?? Infinity),
     );
     const shoulder = { x: garment.centerX + side * chestHalfWidthPx, y: getShoulderY(side) };
@@ -77,8 +94,9 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
     ...sleeves.map(sleeve => getDistance(sleeve[0].outer, sleeve[sleeve.length - 1].outer)),
   );
   const sleeveReach = sleeveLengthPx / (ARM_LENGTH * torsoLengthPx);
+  const hasFullSleeves = sleeveReach > (assumedLength === 'long' ? 0 : MIN_FULL_SLEEVE_REACH[kind]);
   const outline = traceSeams(garment, traces, chestHalfWidthPx, hasSleeves);
-  const texture = cutNeckline(garment, chestHalfWidthPx, getShoulderY(0));
+  const texture = cutNeckline(wholeGarment, chestHalfWidthPx, getShoulderY(0));
   const armpitY = getShoulderY(0) + (hasSleeves ? 1 : MAX_ARMHOLE_DEPTH) * chestHalfWidthPx;
   fillBetweenSeams(
     texture.alpha,
@@ -92,27 +110,53 @@ export function traceUpperPattern(garment: FlatGarment, kind: UpperPattern['kind
     outline,
     chestHalfWidthPx,
     getShoulderY,
-    topY: garment.topY,
+    topY: wholeGarment.topY,
     hemY: garment.bottomY,
     length: Math.max(minLength, lengthPx / torsoLengthPx),
     sleeves,
-    sleeveReach: sleeveReach > MIN_FULL_SLEEVE_REACH[kind] ? 1 : sleeveReach,
+    sleeveReach: hasFullSleeves ? 1 : sleeveReach,
   };
 }
 
-/** A jacket has sleeves and a dress has none, unless the silhouette clearly shows otherwise. */
-function detectSleeves(traces: SideTrace[], kind: UpperPattern['kind']): boolean {
-  const cuffLevels = traces.flatMap(({ cuffRow, extents }) =>
+function getCuffLevels(traces: SideTrace[]): number[] {
+  return traces.flatMap(({ cuffRow, extents }) =>
     cuffRow === null ? [] : cuffRow / extents.length,
   );
+}
+
+function hasLevelCuffs(traces: SideTrace[]): boolean {
+  const levels = getCuffLevels(traces);
+  return levels.length === 2 && Math.abs(levels[0] - levels[1]) < CUFF_LEVEL.maxDifference;
+}
+
+/** Two level cuffs outrank the classifier, unless it is confident that they are folds of long sleeves. */
+function assumeSleeveLength(
+  traces: SideTrace[],
+  { label, probability }: Prediction<SleeveLength>,
+): SleeveLength | undefined {
+  const isClearlyLong = label === 'long' && probability > MIN_FOLDED_SLEEVE_PROBABILITY;
+  return isClearlyLong || !hasLevelCuffs(traces) ? label : undefined;
+}
+
+function estimateCuffRow(extents: number[], isShort: boolean): number {
+  return isShort ? CUFF_LEVEL.typicalShort * extents.length : findLowestCorner(extents);
+}
+
+/** A jacket has sleeves and a dress has none, unless the silhouette clearly shows otherwise. */
+function detectSleeves(
+  traces: SideTrace[],
+  kind: UpperPattern['kind'],
+  assumedLength?: SleeveLength,
+): boolean {
+  const cuffLevels = getCuffLevels(traces);
   const armholeCount = traces.filter(({ armholeRow }) => armholeRow !== null).length;
   if (kind === 'dress') {
-    const hasLevelCuffs =
-      cuffLevels.length === 2 && Math.abs(cuffLevels[0] - cuffLevels[1]) < CUFF_LEVEL.maxDifference;
-    return hasLevelCuffs || cuffLevels.some(level => level < CUFF_LEVEL.maxShort);
+    return hasLevelCuffs(traces) || cuffLevels.some(level => level < CUFF_LEVEL.maxShort);
   }
   if (cuffLevels.length === 2) return true;
-  if (kind === 'outerwear' || cuffLevels.length === 1) return armholeCount < 2;
+  if (kind === 'outerwear' || assumedLength === 'long' || cuffLevels.length === 1) {
+    return armholeCount < 2;
+  }
   // A broad, featureless silhouette has sleeves that hang against the torso.
   return (
     armholeCount === 0 &&

@@ -4,11 +4,10 @@ import { drawOverlay } from '../../../imaging/blend';
 import { keepLargeComponents } from '../../../imaging/components';
 import { cloneImage, computePlane, createPlane } from '../../../imaging/image';
 import { inpaintImage } from '../../../imaging/inpaint';
-import { dilateMask, erodeMask, getMaskBox } from '../../../imaging/morphology';
+import { dilateMask, erodeMask, rasterizePolygons } from '../../../imaging/morphology';
 import { visitPolygonPixels } from '../../../imaging/paint';
 import { addPlanes, thresholdPlane } from '../../../imaging/planeArithmetic';
 import type { Random } from '../../../imaging/random';
-import { getRowRuns } from '../../../imaging/runs';
 import { getLinearSpace } from '../../../imaging/series';
 import type { Body } from '../body/Body';
 import {
@@ -21,10 +20,11 @@ import {
 import { getLevelY } from '../body/Figure';
 import { getSectionsUpTo } from '../body/Limb';
 import { CHEST_LEVEL, CROTCH_LEVEL } from '../body/measureTorso';
+import { getNeckPolygon } from '../draw/drawNeckline';
 import { createOutline, getHalfWidth } from '../outline';
 import { createTexture } from './createTexture';
 import { isLowerKind, type Pattern, type Texture, type UpperPattern } from './Pattern';
-import { type FlatGarment, getRowExtent } from './straightenGarment';
+import { createFlatGarment, type FlatGarment, getRowExtent } from './straightenGarment';
 import { traceLowerPattern } from './traceLowerPattern';
 
 const MIN_SLEEVE_REACH = 0.1;
@@ -48,21 +48,11 @@ const MIN_PIECE_AREA_RATIO = 0.1;
 /** Takes a garment off a model, whose body gives the seams that a flat garment's outline would. */
 export function traceWornPattern(model: Body, kind: Pattern['kind'], random: Random): Pattern {
   const texture = cutOutWornGarment(model, kind, random);
-  const { top, height } = getMaskBox(texture.alpha);
+  const garment = { ...createFlatGarment('productShot', texture), centerX: model.hipCenter.x };
+  const height = garment.bottomY - garment.topY + 1;
   if (height < MIN_VISIBLE_LENGTH[kind] * model.torsoLengthPx) {
     throw new ApiError('no_garment', `garmentPhoto shows too little of the category ${kind}`);
   }
-  const rows = Array.from({ length: texture.alpha.height }, (_value, y) =>
-    getRowRuns(texture.alpha, y),
-  );
-  const garment: FlatGarment = {
-    source: 'productShot',
-    texture,
-    rows,
-    centerX: model.hipCenter.x,
-    topY: top,
-    bottomY: top + height - 1,
-  };
   return isLowerKind(kind)
     ? { ...traceLowerPattern(garment, kind), length: height / model.torsoLengthPx }
     : traceWornUpper(model, garment, kind);
@@ -76,7 +66,10 @@ function traceWornUpper(
   const { texture, topY, bottomY } = garment;
   const ys = getLinearSpace(topY, bottomY - EDGE_MARGIN.hem * model.torsoLengthPx, 40);
   const sleeveReach = mean(model.arms.map(({ coverage }) => coverage));
-  const sleevedArms = sleeveReach < MIN_SLEEVE_REACH ? [] : model.arms;
+  // Hair or a slipped strap can cover the top of one bare arm.
+  const sleevedArms = model.arms.some(({ coverage }) => coverage < MIN_SLEEVE_REACH)
+    ? []
+    : model.arms;
   return {
     kind,
     texture,
@@ -121,12 +114,13 @@ function cutOutWornGarment(model: Body, kind: Pattern['kind'], random: Random): 
   const visible = computePlane(image, (index, x, y) =>
     isInRange(x, y) ? masks.clothes.data[index] : 0,
   );
+  const neck = rasterizePolygons(image, [getNeckPolygon(model)]).data;
   const hidden = createPlane(image);
   visitPolygonPixels(image, [getTorsoPolygon(model, CROTCH_LEVEL)], 0, index => {
     if (!isInRange(index % image.width, index / image.width)) return;
     const isBelowArmhole = index / image.width > getLevelY(model, LEVELS.armholeEnd);
     hidden.data[index] =
-      masks.hair.data[index] +
+      masks.hair.data[index] * (1 - neck[index]) +
       (isBelowArmhole ? armMask.data[index] * masks.bodySkin.data[index] : 0);
   });
   const hole = dilateMask(hidden, 3);
