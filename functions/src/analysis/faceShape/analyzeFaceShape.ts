@@ -6,7 +6,7 @@ import { createFaceDiagram } from './createFaceDiagram';
 import { typicalRanges } from './faceShapeModel.json';
 import { measureFaceGeometry } from './measureFaceGeometry';
 
-const CLOSE_RUNNER_UP_RATIO = 0.45;
+const CLOSE_RUNNER_UP_RATIO = 0.5;
 /** In cheek widths. */
 const OPEN_MOUTH_HEIGHT = 0.04;
 

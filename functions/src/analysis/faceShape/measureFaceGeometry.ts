@@ -13,8 +13,11 @@ const WIDTH_FEATURE_INDICES = [2, 4, 6, 10, 11, 12, 13, 15, 16];
 const HEIGHT_FEATURE_INDICES = [0, 10, 12, 15, 18];
 const INNER_LIP_LANDMARKS = { upper: 13, lower: 14 };
 
-/** The search for the jaw's edge, in multiples of the mesh outline's distance from the center. */
-const JAW_SEARCH = { start: 0.96, end: 1.12, step: 0.005 };
+/**
+ * The search for the jaw's edge, in multiples of the mesh outline's distance from the center. A wider
+ * range takes in beards and the fold that a smile pushes out under the chin.
+ */
+const JAW_SEARCH = { start: 0.94, end: 1.06, step: 0.005 };
 
 /** A face above this fraction of the photo's diagonal is nearer than about 45 cm to a phone. */
 const CLOSE_UP_FACE_FRACTION = 0.28;
