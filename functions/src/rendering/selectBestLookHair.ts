@@ -8,7 +8,7 @@ import { TEXTURE_FAMILIES } from '../catalog/cutAttributes';
 import { clamp } from '../imaging/math';
 import { sumPlane } from '../imaging/planeArithmetic';
 import { cropPlane } from '../imaging/resample';
-import { hasVisibleHair, measureHairCoherence } from './hairColor/hairPigment';
+import { measureFullness, measureHairCoherence } from './hairColor/hairPigment';
 import { findHaircutRefusal, isHeadCovered } from './haircut/findHaircutRefusal';
 import { TEXTURES } from './haircut/textures';
 import type { HairStyle } from './restyleHair';
@@ -27,8 +27,9 @@ const TEXTURE_COHERENCES: Record<HairTexture, number> = {
   wavy: 0.45,
   straight: 0.62,
 };
-const COHERENCE_WEIGHT = 3;
-/** Bangs, a fade, a mullet and braids are large changes, so a cut with them must match more closely. */
+const COHERENCE_WEIGHT = 5;
+const MIN_FULLNESS = 0.7;
+/** Bangs, a fade, great height, a mullet and braids are large changes, so a cut with them must match more closely. */
 const COMMITMENT_PENALTY = 0.35;
 /** Flat-ironed hair has less volume than most people's own, which rarely flatters. */
 const SLEEK_PENALTY = 0.25;
@@ -42,25 +43,28 @@ function estimateHairLengthCm({ masks: { hair }, frame }: Subject): number {
   const hangingAreaCm2 =
     sumPlane(cropPlane(hair, { left: 0, top, width: hair.width, height: hair.height - top })) /
     frame.pixelsPerCm ** 2;
+  const areaCm2 = sumPlane(hair) / frame.pixelsPerCm ** 2;
   if (hangingAreaCm2 >= MIN_HANGING_AREA_CM2) {
     return HANGING_LENGTH.baseCm + HANGING_LENGTH.cmPerCm2 * hangingAreaCm2;
   }
-  return (SHORT_LENGTH_CM_PER_CM2 * sumPlane(hair)) / frame.pixelsPerCm ** 2;
+  return SHORT_LENGTH_CM_PER_CM2 * areaCm2;
 }
 
 function countLargeChanges({ groom, textureId }: Cut): number {
   const hasBangsOrFade = groom.generator === 'draped' ? groom.bangs : groom.fadeHeightCm;
   const hasFringe = groom.generator === 'combed' && groom.comb.forward > 0 && groom.topLengthCm > 3;
+  const isTall = groom.generator === 'radial' && groom.topLengthCm > 5;
   const isMullet = groom.generator === 'combed' && groom.napeLengthCm;
-  return [hasBangsOrFade, hasFringe, isMullet, TEXTURES[textureId].plyCount].filter(Boolean).length;
+  return [hasBangsOrFade, hasFringe, isTall, isMullet, TEXTURES[textureId].plyCount].filter(Boolean)
+    .length;
 }
 
-/** Selects the face-match cut nearest to the person's own hair. Covered or absent hair is left alone. */
+/** Selects the face-match cut nearest to the person's own hair. A covered, shaved or bald head is left alone. */
 export function selectBestLookHair(
   subject: Subject,
   { faceShape, colorId }: BestLookAdvice['hair'],
 ): HairStyle | null {
-  if (!hasVisibleHair(subject) || isHeadCovered(subject)) return null;
+  if (measureFullness(subject) < MIN_FULLNESS || isHeadCovered(subject)) return null;
   const lengthCm = estimateHairLengthCm(subject);
   const coherence = measureHairCoherence(subject);
   const candidates = ALL_CUTS.filter(

@@ -54,7 +54,7 @@ export function measureHairCoherence({ image, masks, frame }: Subject): number {
 }
 
 /** From 0 for a bald or shaved head to 1 for hair that hides the scalp, even if it is tied back flat. */
-function measureFullness(subject: Subject): number {
+export function measureFullness(subject: Subject): number {
   if (!hasVisibleHair(subject)) return 0;
   const byArea = smoothstep(...SHAVED_AREA_RANGE_CM2, getHairAreaCm2(subject));
   return byArea === 1

@@ -20,6 +20,8 @@ const BAND_CONTRASTS = {
 const SOFT_LIMIT = 2.4;
 /** The log shade at the 5th and the 95th percentile: dyed hair has deep shadows and soft highlights. */
 const LOG_SHADE_RANGE = { shadow: -1.35, highlight: 0.72 };
+/** Slightly above the median, because the median of short hair lies in its dark roots. */
+const NORMALIZED_QUANTILE = 0.54;
 const SKIN_SHADOW = { sigmaCm: 1.3, logShade: -2.6 };
 const ROOT_SHADOW = { sigmaCm: 0.4, logShade: -3 };
 /** Pixels at the silhouette contain background, which would otherwise glow as highlights. */
@@ -135,7 +137,7 @@ export function extractHairShade({
   const medianShade =
     quantile(
       sampleIndices.map(index => shade.data[index]),
-      0.58,
+      NORMALIZED_QUANTILE,
     ) + 1e-3;
   for (let index = 0; index < shade.data.length; index++) shade.data[index] /= medianShade;
   return { shade, strandNoise: bands.strandNoise };

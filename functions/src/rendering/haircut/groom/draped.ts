@@ -21,6 +21,8 @@ const ARC_SEGMENT_COUNT = 16;
 const FALL_STEP_CM = 0.8;
 /** The foremost hair hangs this far inside the skull's half width. */
 const FACE_OVERLAP_CM = 0.95;
+/** The overlap grows from none to full as the layer thins between these heights. */
+const THICK_HAIR_RANGE_CM = [3, 1.3] as const;
 const FRONT_HAIRLINE_POLAR_RAD = 0.8;
 /** The distance over which hair rises to its layer. Crown hair rises sooner and hides the parting's groove. */
 const ROOT_RISE_CM = { front: 3.4, crown: 1.6 };
@@ -48,9 +50,12 @@ function getLayer(root: Vector3): number {
 }
 
 /** Returns the azimuth, without its sign, at which the hair from `root` leaves the skull. */
-function getFallAzimuthRad(head: Head, root: Vector3, heightCm: number): number {
+function getFallAzimuthRad(head: Head, root: Vector3, side: number, heightCm: number): number {
   const halfWidthCm = head.skullRadiiCm[0];
-  const minAzimuthRad = Math.asin((halfWidthCm - FACE_OVERLAP_CM) / (halfWidthCm + heightCm));
+  const overlapCm = FACE_OVERLAP_CM * smoothstep(...THICK_HAIR_RANGE_CM, heightCm);
+  // On a turned head, the hair nearer to the camera is swept back, or it would hide the cheek.
+  const turnRad = Math.max(0, side * getViewAxis(head.frame, 2)[0]);
+  const minAzimuthRad = Math.asin((halfWidthCm - overlapCm) / (halfWidthCm + heightCm)) + turnRad;
   const depthFraction = clamp(
     (Math.acos(root[2]) - FRONT_HAIRLINE_POLAR_RAD) / (Math.PI - FRONT_HAIRLINE_POLAR_RAD),
   );
@@ -92,8 +97,8 @@ function traceArc(head: Head, root: Vector3, fallAzimuthRad: number, heightCm: n
 
 /** Returns 1 if the hair from `root` falls in front of the shoulders, or -1 if it falls behind them. */
 function getShoulderSide(head: Head, groom: DrapedGroom, root: Vector3): number {
-  const azimuthRad =
-    getPartingSide(head, groom.partingCm, root) * getFallAzimuthRad(head, root, groom.volumeCm);
+  const side = getPartingSide(head, groom.partingCm, root);
+  const azimuthRad = side * getFallAzimuthRad(head, root, side, groom.volumeCm);
   const start = getScalpPosition(head, createDirection(azimuthRad, 0));
   return Math.sign(
     vec3.dot(vec3.subtract(start, start, NECK_CENTER_CM), getViewAxis(head.frame, 2)),
@@ -164,8 +169,9 @@ export function traceDrapedPath(
   const { lengthCm, volumeCm, partingCm, layeringCm = 0, frontExtraCm = 0 } = groom;
   const layer = getLayer(root);
   const heightCm = volumeCm * lerp(INNER_VOLUME, 1, layer ** 1.5) * getHeightScale(variation);
-  const azimuthRad = getFallAzimuthRad(head, root, heightCm);
-  const arc = traceArc(head, root, getPartingSide(head, partingCm, root) * azimuthRad, heightCm);
+  const side = getPartingSide(head, partingCm, root);
+  const azimuthRad = getFallAzimuthRad(head, root, side, heightCm);
+  const arc = traceArc(head, root, side * azimuthRad, heightCm);
   const fallStart = arc[arc.length - 1];
   const cutLineCm =
     lengthCm -
