@@ -29,8 +29,9 @@ export function selectComponents(
     for (const { label } of select(components)) isSelected[label] = 1;
     const result = createPlane(mask);
     const pixelLabels = labels.data32S;
-    for (let index = 0; index < pixelLabels.length; index++)
+    for (let index = 0; index < pixelLabels.length; index++) {
       result.data[index] = isSelected[pixelLabels[index]];
+    }
     return result;
   });
 }
