@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import type { MeteredKind } from '../../../contract/allowance';
+import { FIRST_MONDAY_MS, MS_PER_WEEK } from '../../../contract/week';
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
-export const MS_PER_WEEK = 7 * MS_PER_DAY;
-
-const FIRST_MONDAY_MS = Date.UTC(1970, 0, 5);
 
 const countSchema = z.int().min(0).default(0);
 const rateWindowSchema = z.object({ startedAtMs: countSchema, count: countSchema }).prefault({});

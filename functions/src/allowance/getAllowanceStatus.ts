@@ -4,13 +4,8 @@ import {
   FREE_ANALYSIS_COUNT,
   WEEKLY_LIMITS,
 } from '../../../contract/allowance';
-import {
-  type Allowance,
-  COUNTER_BY_KIND,
-  isSubscriber,
-  MS_PER_WEEK,
-  refreshAllowance,
-} from './Allowance';
+import { MS_PER_WEEK } from '../../../contract/week';
+import { type Allowance, COUNTER_BY_KIND, isSubscriber, refreshAllowance } from './Allowance';
 
 export function getAllowanceStatus(storedAllowance: Allowance, nowMs: number): AllowanceStatus {
   const allowance = refreshAllowance(storedAllowance, nowMs);

@@ -1,6 +1,6 @@
 import { ApiError } from '../../../contract/errors';
 import type { RgbImage } from '../imaging/image';
-import { getHeadAngles, getHeadFrame } from '../vision/headFrame';
+import { getHeadAngles, getHeadFrame, MAX_HEAD_ANGLE_DEG } from '../vision/headFrame';
 import type { FaceSamples } from './FaceSamples';
 import type { Portrait } from './Portrait';
 import { getBandLab } from './sampleColors';
@@ -14,7 +14,6 @@ const MIN_SCLERA_LIGHTNESS = 26;
 const MIN_HIGHLIGHT_LIGHTNESS = 36;
 
 const MIN_SKIN_CHROMA = 2.5;
-const MAX_HEAD_ANGLE_DEG = 28;
 
 /** Throws `photo_underexposed` for a frame so dark that face detection may fail. */
 export function validateFrameExposure({ data }: RgbImage): void {

@@ -1,20 +1,18 @@
 import type { Catalog, HairCut } from '../../../contract/catalog';
 import { faceShapeSchema } from '../../../contract/faceShape';
 import { HAIR_COLORS } from '../../../contract/hairColors';
+import { FIRST_MONDAY_MS, MS_PER_WEEK } from '../../../contract/week';
 import { ALL_CUTS } from './allCuts';
 import type { Cut, Season } from './Cut';
 import { getCutLength, TEXTURE_FAMILIES } from './cutAttributes';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-/** A Monday at 00:00 UTC, so that whole weeks since it are ISO weeks. */
-const ROTATION_START_MS = Date.UTC(1970, 0, 5);
 /** A prime above the number of cuts: the rotation visits each cut, and skips between families. */
 const ROTATION_STRIDE = 101;
 /** The meteorological seasons of the northern hemisphere, from December. */
 const SEASONS: Season[] = ['winter', 'spring', 'summer', 'autumn'];
 
 function getWeeklyCut(now: Date): Cut {
-  const weekIndex = Math.floor((now.getTime() - ROTATION_START_MS) / WEEK_MS);
+  const weekIndex = Math.floor((now.getTime() - FIRST_MONDAY_MS) / MS_PER_WEEK);
   return ALL_CUTS[(weekIndex * ROTATION_STRIDE) % ALL_CUTS.length];
 }
 

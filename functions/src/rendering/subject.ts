@@ -14,12 +14,16 @@ import {
 } from '../imaging/resample';
 import { detectSingleFace } from '../vision/faceDetection';
 import { type Face, transformFace } from '../vision/faceMesh';
-import { getHeadAngles, getHeadFrame, type HeadFrame } from '../vision/headFrame';
+import {
+  getHeadAngles,
+  getHeadFrame,
+  type HeadFrame,
+  MAX_HEAD_ANGLE_DEG,
+} from '../vision/headFrame';
 import { type PartMasks, segmentParts } from '../vision/partMasks';
 import { estimateLightColor } from './photoLighting';
 import type { Rendering } from './Rendering';
 
-const MAX_HEAD_ANGLE_DEG = 28;
 const MIN_EXPOSURE = 0.12;
 /** The extent of the crop from the head's origin: room for the tallest and the longest cut. */
 const CROP_EXTENT_CM = { side: 22, above: 24, below: 46 };

@@ -9,6 +9,9 @@ const CANONICAL_TEMPLE_WIDTH_CM = 15.49;
 const CANONICAL_EYE_CENTER_CM: Vector3 = [0, 2.66, 3.17];
 const CANONICAL_TEMPLE_CENTER_CM: Vector3 = [0, 2.36, -2.0];
 
+/** Beyond this angle, a face is neither analyzed nor rendered on. */
+export const MAX_HEAD_ANGLE_DEG = 28;
+
 const SYMMETRIC_PAIRS = [
   [LANDMARK.leftEyeOuter, LANDMARK.rightEyeOuter],
   [LANDMARK.leftTemple, LANDMARK.rightTemple],

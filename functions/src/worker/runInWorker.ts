@@ -6,7 +6,7 @@ import type * as workerTasks from './worker';
 type Tasks = typeof workerTasks;
 
 /** Starts the one worker thread, which gives an instance's second CPU something to do. */
-export const startWorker = once(
+const startWorker = once(
   () =>
     new Piscina({
       // The worker's entry point lies beside this file, both in the source and in a bundle.

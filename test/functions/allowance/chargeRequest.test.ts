@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { WEEKLY_LIMITS } from '../../../contract/allowance';
 import { ApiError } from '../../../contract/errors';
+import { MS_PER_WEEK } from '../../../contract/week';
 import {
   createAllowance,
   getWeekStart,
   MS_PER_DAY,
   MS_PER_MINUTE,
-  MS_PER_WEEK,
 } from '../../../functions/src/allowance/Allowance';
 import { chargeRequest } from '../../../functions/src/allowance/chargeRequest';
 import { countRateLimitedCall } from '../../../functions/src/allowance/countRateLimitedCall';
